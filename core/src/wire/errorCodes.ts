@@ -1,0 +1,51 @@
+/** The `code` of an HTTP error reply. */
+export const API_ERROR_CODES = [
+  'invalid_request',
+  'invalid_cursor',
+  'request_too_large',
+  'not_found',
+  'rate_limited',
+  'internal_error',
+  'database_unavailable',
+  'database_restored',
+  'unauthorized',
+  'email_taken',
+  'invalid_credentials',
+  'invalid_code',
+  'too_many_logins',
+  'too_many_codes',
+  'too_many_mails',
+  'mail_unavailable',
+  'caller_unverified',
+  'traveller_unverified',
+  'traveller_not_found',
+  'own_share_id',
+  'already_member',
+  'trip_not_found',
+  'participant_not_found',
+  'not_guest',
+  'not_owner',
+  'trip_limit',
+  'participant_limit',
+  'rates_not_found',
+  'rates_unavailable',
+] as const;
+export type ApiErrorCode = (typeof API_ERROR_CODES)[number];
+
+/** The `reason` of a rejected outbox entry. */
+export const REJECTION_REASONS = [
+  'invalid_entry',
+  'not_member',
+  'trip_deleted',
+  'not_owner',
+  'not_guest',
+  'guest_in_use',
+  'unknown_participant',
+  'home_currency_mismatch',
+  'home_currency_locked',
+  'trip_limit',
+  'participant_limit',
+  'expense_limit',
+  'category_limit',
+] as const;
+export type RejectionReason = (typeof REJECTION_REASONS)[number];
