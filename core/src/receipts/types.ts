@@ -31,3 +31,9 @@ export interface ParsedReceipt {
   /** The fields that the user should check. */
   uncertain: ReceiptField[];
 }
+
+/** The result of reading one field. */
+export interface FieldReading<Value> {
+  value: Value;
+  isUncertain: boolean;
+}
