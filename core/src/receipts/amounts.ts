@@ -1,8 +1,8 @@
+import { findCurrencyMarks, maskCurrencyMarks } from './currencyMarks';
+import type { TextRow } from './rows';
 import type { MinorUnits } from '../money/amount';
 import { type CurrencyCode, getCurrency } from '../money/currencies';
 import { parseAmount } from '../money/numberParser';
-import { maskCurrencyMarks } from './currencyMarks';
-import type { TextRow } from './rows';
 
 export interface PrintedAmount {
   value: MinorUnits;
@@ -58,16 +58,25 @@ export function findAmounts(row: TextRow, currency: CurrencyCode): PrintedAmount
 
   return [...text.matchAll(NUMBER)].flatMap((match) => {
     const [printed, prefix = '', digits = '', dashFraction, , closing] = match;
-    const number = digits.replace(/_/g, '');
-    const magnitude = parseMagnitude(number, currency);
-    if (magnitude === null) return [];
-    const isLeaderDash = text[match.index - 1] === '-';
-    const isNegative = (/[-▲△]/.test(prefix) && !isLeaderDash) || (closing === '-' && row.kind === null);
+    const [start, end] = [match.index, match.index + printed.length];
+    const magnitude = parseMagnitude(digits.replace(/_/g, ''), currency);
+    const marks = findCurrencyMarks(row.text.slice(start, end));
+    const hasCurrencyMark = marks.some(({ codes }) => codes.includes(currency));
+    const isInOtherCurrency = !hasCurrencyMark && marks.some((mark) => !mark.isWordLike);
+    if (magnitude === null || isInOtherCurrency) return [];
+
+    const isLeaderDash = text[start - 1] === '-';
+    // A trailing dash is a minus after cents, but "¥1,200-" only closes the number.
+    const hasTrailingMinus = closing === '-' && row.kind === null && /\D\d\d$/.test(digits);
+    const isNegative = (/[-▲△]/.test(prefix) && !isLeaderDash) || hasTrailingMinus;
+    // One decimal makes a price in the last column, and a size elsewhere, as in "Cola 0,5".
+    const isLastColumn = text[start - 1] === '\t' && end === text.length;
+    const hasSeparator = (isLastColumn ? /\D\d{1,3}$/ : /\D\d{2,3}$/).test(digits);
     return {
       value: isNegative ? 0 - magnitude : magnitude,
-      isFormatted: /\D\d{2,3}$/.test(digits) || printed.includes('¤') || dashFraction !== undefined,
-      start: match.index,
-      suffix: text.slice(match.index + printed.length),
+      isFormatted: hasSeparator || hasCurrencyMark || dashFraction !== undefined,
+      start,
+      suffix: text.slice(end),
     };
   });
 }

@@ -1,7 +1,7 @@
 import { sumBy } from '../collections';
-import type { MinorUnits } from '../money/amount';
 import type { Entry } from './entries';
 import { isTotalKind } from './labels';
+import type { MinorUnits } from '../money/amount';
 
 /** An entry and the entries printed before and after it. */
 export interface EntryPosition {
@@ -57,7 +57,10 @@ export function matchesItemSum({ entry, above }: EntryPosition): boolean {
 
 /** Returns cash less change, or null when either is missing. */
 export function getNetPayment(entries: readonly Entry[]): MinorUnits | null {
-  const changeIndex = entries.findIndex(({ kind, isSummary }) => kind === 'change' && isSummary);
+  const summaryIndex = entries.findIndex((entry) => isPayment(entry) || isTotalKind(entry.kind));
+  const changeIndex = entries.findIndex(
+    ({ kind, isSummary }, index) => index > summaryIndex && kind === 'change' && isSummary,
+  );
   const change = entries[changeIndex];
   if (!change) return null;
   const beforeChange = entries.slice(0, changeIndex).filter(({ amount }) => amount !== 0);

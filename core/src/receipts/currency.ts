@@ -1,8 +1,8 @@
-import type { CurrencyCode } from '../money/currencies';
 import { type CurrencyMark, findCurrencyMarks } from './currencyMarks';
 import { isTotalKind } from './labels';
 import type { TextRow } from './rows';
 import type { FieldReading } from './types';
+import type { CurrencyCode } from '../money/currencies';
 
 /** Resolves a shared sign that the trip's currency does not use. The first match wins. */
 const SHARED_SIGN_DEFAULTS = ['USD', 'GBP', 'JPY', 'CNY', 'SEK', 'INR', 'KRW', 'CAD', 'AED'];
@@ -10,13 +10,9 @@ const SHARED_SIGN_DEFAULTS = ['USD', 'GBP', 'JPY', 'CNY', 'SEK', 'INR', 'KRW', '
 /** Signs whose other users are so rare that the default needs no check. */
 const DOMINANT_SIGNS = ['£', '₩'];
 
-/** Marks that are also words or units in item names, as in "HAIR GEL 4.50". */
-const WORD_LIKE_MARK =
-  /^(?:DH|FR|FT|KC|RS|TL|LEI|EURO|ALL|AMD|BAM|BOB|COP|CUP|DOP|GEL|KGS|MAD|MOP|PEN|RON|RUB|SOS|TOP|TRY)$/i;
-
 function listMarks(row: TextRow): CurrencyMark[] {
   const acceptsWordLikeMarks = row.isSummary && isTotalKind(row.kind);
-  return findCurrencyMarks(row.text).filter(({ text }) => acceptsWordLikeMarks || !WORD_LIKE_MARK.test(text));
+  return findCurrencyMarks(row.text).filter((mark) => acceptsWordLikeMarks || !mark.isWordLike);
 }
 
 function getLastNumberDigits(row: TextRow): string | undefined {

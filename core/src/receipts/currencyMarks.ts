@@ -40,10 +40,15 @@ const PRINTED_MARKS: Record<CurrencyCode, string[]> = {
 /** Symbols such as R and KM, which are more often tax codes or units. `PRINTED_MARKS` lists the exceptions. */
 const SHORT_LATIN_SYMBOL = /^[a-z]{1,2}$/i;
 
+/** Marks that are also words or units in item names, as in "HAIR GEL 4.50". */
+const WORD_LIKE_MARK =
+  /^(?:DH|FR|FT|KC|RS|TL|LEI|EURO|ALL|AMD|BAM|BOB|COP|CUP|DOP|GEL|KGS|MAD|MOP|PEN|RON|RUB|SOS|TOP|TRY)$/i;
+
 export interface CurrencyMark {
   text: string;
   /** Every currency that uses the mark. */
   codes: CurrencyCode[];
+  isWordLike: boolean;
 }
 
 const entriesByMark = groupBy(
@@ -74,6 +79,7 @@ const MARK_PATTERN = new RegExp(
 export function findCurrencyMarks(text: string): CurrencyMark[] {
   return (text.match(MARK_PATTERN) ?? []).map((mark) => ({
     text: mark,
+    isWordLike: WORD_LIKE_MARK.test(mark),
     codes: (entriesByMark.get(mark) ?? []).map(({ code }) => code),
   }));
 }

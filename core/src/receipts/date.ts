@@ -1,10 +1,10 @@
 import { clampDay, type Day, type DayRange, isNearTrip } from '../calendar';
-import type { CurrencyCode } from '../money/currencies';
 import { findDateReadings } from './dateForms';
 import { scoreEvidence } from './evidence';
 import type { TextRow } from './rows';
 import { createTermMatcher, splitIntoWords } from './terms';
 import type { FieldReading } from './types';
+import type { CurrencyCode } from '../money/currencies';
 
 /** The weight of each observation for or against a reading being the purchase date. */
 const WEIGHTS = {

@@ -1,9 +1,10 @@
-import type { MinorUnits } from '../money/amount';
-import { type CurrencyCode, getCurrency } from '../money/currencies';
 import { findAmounts, type PrintedAmount } from './amounts';
+import { maskCurrencyMarks } from './currencyMarks';
 import { isTotalKind, type LabelClass } from './labels';
 import type { TextRow } from './rows';
 import { extractLetters, hasWord } from './terms';
+import type { MinorUnits } from '../money/amount';
+import { type CurrencyCode, getCurrency } from '../money/currencies';
 
 /** A row that ends in an amount. */
 export interface Entry extends LabelClass {
@@ -12,6 +13,7 @@ export interface Entry extends LabelClass {
   /** The rightmost amount. Negative for a discount. */
   amount: MinorUnits;
   isFormatted: boolean;
+  hasOwnColumn: boolean;
   /** Whether the row has several different amounts, as in a tax table. */
   isTabular: boolean;
   /** Whether the amount directly follows a multiplication sign, as in "2 x 3.40". */
@@ -49,6 +51,12 @@ function getMinPlainPrice(rows: readonly TextRow[], currency: CurrencyCode): Min
   return hasWholePrices || hasPlainTotal ? MIN_PLAIN_PRICE * 10 ** decimals : Infinity;
 }
 
+function canLabelNextRow({ text, kind, hasCountKeyword }: TextRow): boolean {
+  const isColumnHeader =
+    kind !== null && kind !== 'count' && (hasCountKeyword || text.split('\t').filter(hasWord).length > 2);
+  return hasWord(text) && !isColumnHeader;
+}
+
 /** Pairs each amount with its label, which is on the same row or alone on the row above. */
 export function buildEntries(rows: readonly TextRow[], currency: CurrencyCode): Entry[] {
   const minPlainPrice = getMinPlainPrice(rows, currency);
@@ -60,7 +68,9 @@ export function buildEntries(rows: readonly TextRow[], currency: CurrencyCode): 
     const firstPrice = formattedAmounts.find(({ suffix }) => !hasWord(suffix)) ?? amounts.at(-1);
     const ownLabel = row.text.slice(0, firstPrice?.start);
     const labelRow =
-      row.kind === null && !hasWord(ownLabel) && rowAbove && hasWord(rowAbove.text) ? rowAbove : row;
+      row.kind === null && !hasWord(maskCurrencyMarks(ownLabel)) && rowAbove && canLabelNextRow(rowAbove)
+        ? rowAbove
+        : row;
     const amount = selectAmount(row, amounts, minPlainPrice);
     if (!amount) continue;
 
@@ -73,6 +83,7 @@ export function buildEntries(rows: readonly TextRow[], currency: CurrencyCode): 
       label: labelRow === row ? ownLabel : labelRow.text,
       amount: kind === 'discount' && isSummary ? 0 - Math.abs(amount.value) : amount.value,
       isFormatted: amount.isFormatted,
+      hasOwnColumn: amount.start === 0 || row.text[amount.start - 1] === '\t',
       isTabular: formattedAmounts.some(({ value }) => value !== amount.value),
       isUnitPrice: /(?:\d\s?[x×*]|\s[x×]|@) ?$/i.test(row.text.slice(0, amount.start)),
     });

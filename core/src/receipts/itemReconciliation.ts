@@ -1,5 +1,5 @@
 import { LIMITS } from '../limits';
-import { explainsDifference, isAdjustment, isSum, sumAmounts } from './crossChecks';
+import { explainsDifference, isAdjustment, isPayment, isSum, sumAmounts } from './crossChecks';
 import type { Entry } from './entries';
 import { hasWord } from './terms';
 
@@ -19,6 +19,9 @@ const isUnlabelled: EntryPredicate = (entry) => !hasWord(entry.label);
 
 const isUnformatted: EntryPredicate = (entry) => !entry.isFormatted;
 
+/** Matches a size or a number in the label's own column, such as "Cola 0.33". */
+const isInline: EntryPredicate = (entry) => !entry.hasOwnColumn;
+
 const hasKeyword: EntryPredicate = (entry) => entry.kind !== null && entry.amount > 0;
 
 /** Matches the sum of the preceding items, such as "Drinks 12.00". */
@@ -35,6 +38,7 @@ const EXCLUSIONS: readonly EntryPredicate[][] = [
   [isUnitPrice, isUnlabelled],
   [isUnitPrice, isUnlabelled, isUnformatted],
   [isUnitPrice, isComponent],
+  [isUnitPrice, isInline],
   [isUnitPrice, hasKeyword],
   [isUnitPrice, isGroupSum],
 ];
@@ -65,7 +69,9 @@ function listCandidateSets(entries: readonly Entry[]): Entry[][] {
 function reconcileItems(items: Entry[], entries: readonly Entry[], total: Entry): Entry[] | null {
   const sum = sumAmounts(items);
   const lastRowIndex = items.at(-1)?.rowIndex ?? 0;
-  const summary = entries.filter((entry) => entry.rowIndex > lastRowIndex && entry.kind !== null);
+  const summary = entries.filter(
+    (entry) => entry.rowIndex > lastRowIndex && entry.kind !== null && !isPayment(entry),
+  );
   const charges = summary.filter(({ kind }) => kind !== 'discount');
   if (sum === total.amount || explainsDifference(charges, total.amount - sum)) return items;
   const discounts = summary.filter(({ kind, amount }) => kind === 'discount' && amount < 0);

@@ -33,8 +33,11 @@ export function findItems(allEntries: readonly Entry[], total: Entry): FieldRead
   const nonZeroEntries = allEntries.filter((entry) => entry.amount !== 0);
   const entries = nonZeroEntries.filter((entry) => entry.rowIndex < total.rowIndex);
   const reconciled = findReconciledItems(entries, total);
-  // A total without a keyword is only the largest amount, and so is probably an item itself.
-  const items = reconciled ?? guessItems(total.kind === null ? nonZeroEntries : entries, total);
+  // Without a keyword, the total is only the largest amount. It is an item too unless it sums several others.
+  const isTotalAnItem = total.kind === null && hasWord(total.label) && (reconciled?.length ?? 0) < 2;
+  const items = isTotalAnItem
+    ? guessItems(nonZeroEntries, total)
+    : (reconciled ?? guessItems(entries, total));
   return {
     value: items.slice(0, LIMITS.lineItemsPerExpense).map(toLineItem),
     isUncertain: items.length > 0 && (reconciled === null || total.kind === null),

@@ -14,8 +14,8 @@ export interface LabelClass {
 /** The first kind present wins, so "total discount" is a discount and "cash change" is change. */
 const KIND_PRECEDENCE: readonly SummaryKind[] = [
   'change',
-  'subtotal',
   'grandTotal',
+  'subtotal',
   'discount',
   'tip',
   'tax',
@@ -28,7 +28,7 @@ const KIND_PRECEDENCE: readonly SummaryKind[] = [
 const MIN_DISTINCTIVE_LENGTH = 5;
 const MIN_CORRECTABLE_LENGTH = 7;
 const MIN_SUMMARY_COVERAGE = 0.6;
-const MAX_CORRECTED_WORD_COUNT = 3;
+const MAX_CORRECTED_WORD_COUNT = 5;
 
 const matchKeywords = createTermMatcher<KeywordKind>(
   [...KIND_PRECEDENCE, 'inclusive', 'exclusive'],

@@ -26,7 +26,7 @@ const POSITION_PENALTY = 1.2;
 const FOOTER_ROW_COUNT = 4;
 const FOOTER_PENALTY = 2.5;
 const MIN_SCORE = -3;
-const MAX_NAME_WORDS = 5;
+const MAX_NAME_WORDS = 6;
 const LARGE_PRINT_RATIO = 1.3;
 const DOMAIN_PREFIX_LENGTH = 6;
 
@@ -49,7 +49,7 @@ function scoreName(
 ): number {
   const words = splitIntoWords(name);
   const terms = matchHeaderTerms(words);
-  const hasNumber = /\d{3}|\d[a-z]?(?:,|$)/i.test(name);
+  const hasNumber = /\d{3}|\d[a-z]?,|[^.]\d[a-z]?$/i.test(name);
   const hasLegalForm = terms.some(({ kind }) => kind === 'legalForm') && !hasNumber;
   const evidence = {
     hasLegalForm,

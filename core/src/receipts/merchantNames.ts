@@ -60,6 +60,23 @@ function isGeneric(name: string): boolean {
   return termLength > MIN_GENERIC_COVERAGE * extractLetters(name).length;
 }
 
+/** Whether two adjacent rows belong together because either is incomplete, as "Supplies Ltd" is. */
+function formOneName(upper: string, lower: string): boolean {
+  const lowerWords = splitIntoWords(lower);
+  const isWrappedLegalName = matchHeaderTerms(lowerWords).some(
+    ({ kind, start }) => kind === 'legalForm' && start === lowerWords[0]?.length,
+  );
+  const isRestatement = extractLetters(upper).startsWith(lowerWords[0] ?? '');
+  if (isRestatement) return false;
+  return (
+    /(?:&|^the)$/i.test(upper) ||
+    lower.startsWith('&') ||
+    isGeneric(upper) ||
+    isGeneric(lower) ||
+    isWrappedLegalName
+  );
+}
+
 /** Lists the possible names in `searchedRows`, a subset of `rows`. A name may continue on the next row. */
 export function listNameCandidates(
   searchedRows: readonly TextRow[],
@@ -82,10 +99,10 @@ export function listNameCandidates(
         .some((words) => (isShort ? words[0] === letters : words.join('').includes(letters)));
     };
     const joinedName = `${ownName} ${nextName}`;
-    const isIncomplete =
-      ownName.endsWith('&') || nextName.startsWith('&') || isGeneric(ownName) || isGeneric(nextName);
     const isContinued =
-      canBeName(nextName) && !/\d/.test(nextName) && (isIncomplete || isRepeated(joinedName));
+      canBeName(nextName) &&
+      !/\d/.test(nextName) &&
+      (formOneName(ownName, nextName) || isRepeated(joinedName));
     const name = isContinued ? joinedName : ownName;
     return { name, row, isRepeated: isRepeated(name) };
   });

@@ -1,8 +1,8 @@
 import { sumBy } from '../collections';
-import { normalizeNumerals } from '../money/digits';
 import { classifyLabel, type LabelClass } from './labels';
 import { estimateSlope, getDeskewedCenter, listNeighbourPairs, shareColumn } from './skew';
 import type { TextLine } from './types';
+import { normalizeNumerals } from '../money/digits';
 
 /** One printed row. */
 export interface TextRow extends LabelClass {
@@ -11,7 +11,8 @@ export interface TextRow extends LabelClass {
   height: number;
 }
 
-const MAX_LINE_COUNT = 1500;
+const MAX_LINE_COUNT = 1000;
+const MAX_CHARACTER_COUNT = 16_000;
 const MAX_TEXT_LENGTH = 240;
 const MAX_LINES_PER_ROW = 12;
 /** In line heights. */
@@ -26,12 +27,28 @@ export function truncateText(text: string, maxLength: number): string {
 }
 
 function normalizeLine(line: TextLine): TextLine {
-  const text = normalizeNumerals(truncateText(line.text, MAX_TEXT_LENGTH)).replace(/[\s\p{Cc}]+/gu, ' ');
+  const text = normalizeNumerals(truncateText(line.text, MAX_TEXT_LENGTH))
+    .replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ')
+    // North American tills print 0.99 as ".99".
+    .replace(/(^|\D |\$)\.(?=\d\d\b)/g, (_, prefix) => `${prefix}0.`);
   return { ...line, text: text.trim(), width: Math.max(line.width, 1), height: Math.max(line.height, 1) };
 }
 
 function isUsableLine({ text, left, top, width, height }: TextLine): boolean {
   return text !== '' && [left, top, width, height].every(Number.isFinite);
+}
+
+/** Returns the leading lines that fit the size limits, which bound all later work. */
+function selectLines(lines: readonly TextLine[]): TextLine[] {
+  const selected: TextLine[] = [];
+  let characterCount = 0;
+  for (const rawLine of lines.slice(0, MAX_LINE_COUNT)) {
+    const line = normalizeLine(rawLine);
+    characterCount += line.text.length;
+    if (characterCount > MAX_CHARACTER_COUNT) break;
+    if (isUsableLine(line)) selected.push(line);
+  }
+  return selected;
 }
 
 /** Merges the closest pairs first, so that a price between two labels joins the nearer one. */
@@ -59,7 +76,7 @@ function createRow(group: readonly TextLine[]): TextRow {
 
 /** Rebuilds the printed rows, top to bottom, from lines in any order. */
 export function buildRows(lines: readonly TextLine[]): TextRow[] {
-  const usableLines = lines.slice(0, MAX_LINE_COUNT).map(normalizeLine).filter(isUsableLine);
+  const usableLines = selectLines(lines);
   const slope = estimateSlope(usableLines);
   const getCenter = (group: TextLine[]): number =>
     sumBy(group, (line) => getDeskewedCenter(line, slope)) / group.length;

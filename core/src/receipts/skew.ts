@@ -12,7 +12,10 @@ export interface LinePair {
 const MAX_SLOPE = 0.14;
 const SLOPE_STEP = 0.005;
 const NEIGHBOUR_COUNT = 5;
+/** Both tolerances are in line heights. */
 const ALIGNMENT_TOLERANCE = 0.35;
+const MARGIN_TOLERANCE = 0.25;
+const MARGIN_WEIGHT = 0.4;
 /** The fraction of the alignment score lost per unit of slope, which makes level the default. */
 const SLOPE_PENALTY = 1;
 
@@ -44,13 +47,36 @@ export function listNeighbourPairs(lines: readonly TextLine[], slope: number): L
   );
 }
 
-function scoreAlignment(lines: readonly TextLine[], slope: number): number {
+function scoreRows(lines: readonly TextLine[], slope: number): number {
   const bestScores = new Map<TextLine, number>();
   for (const { upper, lower, distance } of listNeighbourPairs(lines, slope)) {
     const score = Math.exp(-((distance / ALIGNMENT_TOLERANCE) ** 2));
     for (const line of [upper, lower]) bestScores.set(line, Math.max(score, bestScores.get(line) ?? 0));
   }
-  return sumBy(bestScores.values(), (score) => score) * (1 - SLOPE_PENALTY * Math.abs(slope));
+  return sumBy(bestScores.values(), (score) => score);
+}
+
+/** Counts the lines in the largest group that share a margin once `slope` is removed. */
+function countMarginLines(
+  lines: readonly TextLine[],
+  slope: number,
+  getEdge: (line: TextLine) => number,
+): number {
+  const tolerance = (MARGIN_TOLERANCE * sumBy(lines, (line) => line.height)) / lines.length;
+  const edges = lines.map((line) => getEdge(line) + slope * line.top).sort((left, right) => left - right);
+  let maxCount = 0;
+  for (const [index, edge] of edges.entries()) {
+    while ((edges[index + maxCount] ?? Infinity) < edge + tolerance) maxCount += 1;
+  }
+  return maxCount;
+}
+
+/** Evenly spaced rows also align when each price is paired with the next label. The margins do not. */
+function scoreAlignment(lines: readonly TextLine[], slope: number): number {
+  const marginLineCount =
+    countMarginLines(lines, slope, (line) => line.left) +
+    countMarginLines(lines, slope, (line) => line.left + line.width);
+  return (scoreRows(lines, slope) + MARGIN_WEIGHT * marginLineCount) * (1 - SLOPE_PENALTY * Math.abs(slope));
 }
 
 /** Estimates the slope of the printed rows as the one that best aligns side-by-side lines. */

@@ -2,7 +2,6 @@ import {
   type EntryPosition,
   findAdjustedBase,
   getNetPayment,
-  isAdjustment,
   isPayment,
   isRepeated,
   matchesItemSum,
@@ -10,6 +9,7 @@ import {
 import type { Entry } from './entries';
 import { scoreEvidence } from './evidence';
 import { isTotalKind } from './labels';
+import { findLargestEntry, findPaidEntry } from './largestAmount';
 import type { FieldReading } from './types';
 
 /** The weight of each observation for or against an entry being the total. */
@@ -44,24 +44,6 @@ const MIN_SCORE_MARGIN = 2;
 function getPosition(entries: readonly Entry[], entry: Entry): EntryPosition {
   const index = entries.indexOf(entry);
   return { entry, above: entries.slice(0, index), below: entries.slice(index + 1) };
-}
-
-/** Returns the largest amount that can be the total. Tendered cash and stray numbers may be larger still. */
-function findLargestEntry(entries: readonly Entry[]): Entry | undefined {
-  const netPayment = getNetPayment(entries);
-  const payments = entries.filter((entry) => entry.isSummary && isPayment(entry));
-  const paidAmounts = new Set(payments.map(({ amount }) => amount));
-  const getRank = (entry: Entry): number => {
-    const isPaidExactly =
-      paidAmounts.size === 1 && paidAmounts.has(entry.amount) && entry.kind === 'subtotal';
-    if (entry.amount === netPayment || isPaidExactly) return 3;
-    if (entry.isSummary && (isAdjustment(entry) || (entry.kind === 'cash' && netPayment !== null))) return 0;
-    return entry.isFormatted ? 2 : 1;
-  };
-  return entries
-    .filter((entry) => entry.amount > 0 && !(entry.isSummary && entry.kind === 'change'))
-    .sort((left, right) => getRank(left) - getRank(right) || left.amount - right.amount)
-    .at(-1);
 }
 
 function rankCandidates(entries: readonly Entry[], largest: Entry): Candidate[] {
@@ -104,11 +86,14 @@ function isConfirmed({ evidence, contradictsPayment }: Candidate): boolean {
 
 /** Finds the best supported entry with a total keyword, or else the largest amount, which is uncertain. */
 export function findTotal(entries: readonly Entry[]): FieldReading<Entry | null> {
-  const largest = findLargestEntry(entries);
+  const paid = findPaidEntry(entries);
+  const largest = paid ?? findLargestEntry(entries);
   if (!largest) return { value: null, isUncertain: true };
 
   const [best, ...others] = rankCandidates(entries, largest);
   if (!best || best.score <= 0) return { value: largest, isUncertain: true };
+  // Some tills print the amount before tax as "Net total" and the amount paid as "Subtotal".
+  if (paid?.kind === 'subtotal' && !isConfirmed(best)) return { value: paid, isUncertain: true };
 
   const isOnlyAmount = entries.length === 1 && best.entry.isSummary && best.entry.isFormatted;
   const hasCloseAlternative = others.some(

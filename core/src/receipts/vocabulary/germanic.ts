@@ -4,8 +4,8 @@ export const GERMANIC_VOCABULARIES: Record<string, Vocabulary> = {
   english: {
     grandTotal:
       'grand total, total due, amount due, balance due, total payable, amount payable, amt payable, to pay, final total, total rounded, rounded total, amt rounded',
-    total: 'total, net total, net amount, total sales, ttl, tot, sum, amount, balance, due, nett',
-    subtotal: 'subtotal, subttl, subtot, net sales, net, taxable',
+    total: 'total, net total, net amount, net amt, total sales, ttl, tot, sum, amount, balance, due, nett',
+    subtotal: 'subtotal, subttl, subtot, net sales, net, gross amount, gross amt, taxable',
     tax: 'tax, taxes, vat, gst, hst, pst, qst, sst, cgst, sgst, igst',
     tip: 'tip, tips, gratuity, service, service charge, svc, srv, chg, surcharge',
     discount: 'discount, disc, coupon, promo, saving, savings, saved, voucher',
@@ -22,7 +22,7 @@ export const GERMANIC_VOCABULARIES: Record<string, Vocabulary> = {
       'january, february, march, april, may, june, july, august, september, october, november, december',
     boilerplate:
       'receipt, invoice, welcome, thank, thanks, order, table, cashier, server, customer, copy, tel, phone, fax, dine in, eat in, take away, take out, duplicate, reg no, bill no, guest check, feedback, survey, terminal, transaction, operated by, owned by',
-    address: 'street, road, rd, avenue, ave, blvd, floor, level, suite, lot',
+    address: 'street, road, rd, avenue, ave, blvd, building, floor, level, suite, lot',
     business:
       'restaurant, cafe, coffee, bakery, bistro, grill, kitchen, pub, hotel, hostel, market, supermarket, mart, shop, store, pharmacy, museum, hardware',
     legalForm: 'ltd, limited, llc, inc, plc, corp, company, enterprise, enterprises, trading',
