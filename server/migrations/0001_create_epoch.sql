@@ -1,0 +1,1 @@
+INSERT INTO "database_epoch" DEFAULT VALUES;
