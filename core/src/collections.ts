@@ -27,3 +27,25 @@ export function splitIntoChunks<Item>(items: readonly Item[], chunkSize: number)
 export function addToTotal<Key>(totals: Map<Key, number>, key: Key, amount: number): void {
   totals.set(key, (totals.get(key) ?? 0) + amount);
 }
+
+/** Merges two arrays that are sorted by `compare`, in linear time. */
+export function mergeSorted<Item>(
+  left: readonly Item[],
+  right: readonly Item[],
+  compare: (left: Item, right: Item) => number,
+): Item[] {
+  const merged: Item[] = [];
+  let leftIndex = 0;
+  for (const rightItem of right) {
+    for (
+      let leftItem = left[leftIndex];
+      leftItem !== undefined && compare(leftItem, rightItem) <= 0;
+      leftItem = left[leftIndex]
+    ) {
+      merged.push(leftItem);
+      leftIndex += 1;
+    }
+    merged.push(rightItem);
+  }
+  return merged.concat(left.slice(leftIndex));
+}

@@ -1,0 +1,207 @@
+import type { Day } from '@waypurse/core/calendar';
+import type { CategoryKey, ExpenseFields } from '@waypurse/core/ledger/types';
+import { LIMITS } from '@waypurse/core/limits';
+import {
+  countRequiredParts,
+  type MinorUnits,
+  toDecimalString,
+  toMinorUnits,
+} from '@waypurse/core/money/amount';
+import type { CurrencyCode } from '@waypurse/core/money/currencies';
+import { type AmountInput, evaluateAmount, type ExpressionError } from '@waypurse/core/money/expression';
+import type { NumberFormatter } from '@waypurse/core/money/numberFormatter';
+import type { DecimalMark } from '@waypurse/core/money/numberParser';
+import { convertToHome } from '@waypurse/core/rates/conversion';
+import {
+  createInitialRate,
+  createManualRate,
+  type ExpenseRate,
+  isSameRateKey,
+  type KeyedRate,
+  preserveFrozenRate,
+  type RateKey,
+} from '@waypurse/core/rates/expenseRate';
+import { createFailure, type Result } from '@waypurse/core/result';
+import { createEqualSplit, isSplitComplete } from '@waypurse/core/splits/shares';
+import { z } from 'zod';
+
+import type { TripPreferences } from '../db/schema';
+import type { Ledger } from './ledger';
+import type { ReceiptImage } from './receiptImages';
+
+export type CashRates = TripPreferences['cashRates'];
+
+/** The state of the expense form. */
+export interface ExpenseDraft extends Omit<ExpenseFields, 'amountLocal' | 'category' | 'merchant' | 'note'> {
+  amount: AmountInput;
+  category: CategoryKey | null;
+  merchant: string;
+  note: string;
+  receipt: ReceiptImage | null;
+  cashRates: CashRates;
+}
+
+export type DraftAmountError = ExpressionError | 'amount_not_positive';
+
+/** An amount that needs more parts than this is a typing mistake rather than a large purchase. */
+const MAX_PART_COUNT = 20;
+
+export function findCashRate(cashRates: CashRates, key: RateKey): CashRates[number] | undefined {
+  return cashRates.find((rate) => rate.currency === key.currency && rate.homeCurrency === key.homeCurrency);
+}
+
+function createRateForNewExpense(key: RateKey, cashRates: CashRates): ExpenseRate {
+  const cashRate = findCashRate(cashRates, key);
+  return cashRate ? createManualRate(cashRate.value, 'cash', key.spentOn) : createInitialRate(key);
+}
+
+export function createAmountInput(
+  amount: MinorUnits,
+  currency: CurrencyCode,
+  formatter: NumberFormatter,
+): AmountInput {
+  return {
+    text: formatter.formatAmount(amount, currency, { trimZeroFraction: true }),
+    typedCurrency: currency,
+  };
+}
+
+export function createEmptyDraft(
+  { trip, participants, preferences, selfId }: Ledger,
+  today: Day,
+): ExpenseDraft {
+  const key = {
+    currency: preferences.lastCurrency ?? trip.defaultCurrency,
+    homeCurrency: trip.homeCurrency,
+    spentOn: today,
+  };
+  return {
+    ...key,
+    amount: { text: '', typedCurrency: key.currency },
+    rate: createRateForNewExpense(key, preferences.cashRates),
+    category: null,
+    merchant: '',
+    note: '',
+    location: null,
+    pacing: { kind: 'daily' },
+    payerId: selfId,
+    split: createEqualSplit(
+      participants.filter((participant) => !participant.isFormerMember).map(({ id }) => id),
+    ),
+    lineItems: [],
+    receipt: null,
+    cashRates: preferences.cashRates,
+  };
+}
+
+/** Loads an expense into the form. A rejected one may name people or a home currency that the trip no longer has. */
+export function createDraftFromExpense(
+  ledger: Ledger,
+  expense: ExpenseFields & { id: string },
+  formatter: NumberFormatter,
+): ExpenseDraft {
+  const { currency, spentOn, category, location, pacing, lineItems } = expense;
+  const emptyDraft = createEmptyDraft(ledger, spentOn);
+  const isParticipant = (id: string): boolean =>
+    ledger.participants.some((participant) => participant.id === id);
+  const path = ledger.receiptPaths.get(expense.id);
+  return {
+    ...emptyDraft,
+    currency,
+    category,
+    location,
+    pacing,
+    lineItems,
+    amount: createAmountInput(expense.amountLocal, currency, formatter),
+    rate:
+      expense.homeCurrency === emptyDraft.homeCurrency
+        ? expense.rate
+        : createInitialRate({ ...emptyDraft, currency }),
+    merchant: expense.merchant ?? '',
+    note: expense.note ?? '',
+    payerId: isParticipant(expense.payerId) ? expense.payerId : emptyDraft.payerId,
+    split: expense.split.parts.every((part) => isParticipant(part.participantId))
+      ? expense.split
+      : emptyDraft.split,
+    receipt: path ? { kind: 'stored', path } : null,
+  };
+}
+
+/** Starts a new expense for `today` with the amount, merchant, category and split of an earlier one. */
+export function createRepeatDraft(
+  ledger: Ledger,
+  expense: ExpenseFields & { id: string },
+  today: Day,
+  formatter: NumberFormatter,
+): ExpenseDraft {
+  const draft = { ...createDraftFromExpense(ledger, expense, formatter), spentOn: today };
+  return {
+    ...draft,
+    rate: createRateForNewExpense(draft, draft.cashRates),
+    pacing: { kind: 'daily' },
+    note: '',
+    lineItems: [],
+    receipt: null,
+  };
+}
+
+/** Changes the currency or date, which drops the rate. `original` is the saved copy when editing. */
+export function changeRateKey(
+  draft: ExpenseDraft,
+  changes: Partial<RateKey>,
+  original?: KeyedRate,
+): ExpenseDraft {
+  const changed = { ...draft, ...changes };
+  if (isSameRateKey(draft, changed)) return draft;
+  return {
+    ...changed,
+    rate: original
+      ? preserveFrozenRate(original, { ...changed, rate: createInitialRate(changed) })
+      : createRateForNewExpense(changed, draft.cashRates),
+    lineItems: draft.lineItems.map(({ label, amount }) => ({
+      label,
+      amount: toMinorUnits(toDecimalString(amount, draft.currency), changed.currency),
+    })),
+  };
+}
+
+/** Whether going from `draft` to `changed` loses a rate that the user entered and that is not kept for cash. */
+export function dropsManualRate(draft: ExpenseDraft, changed: ExpenseDraft, isNewExpense: boolean): boolean {
+  const isKeptForCash = isNewExpense && findCashRate(draft.cashRates, draft)?.value === draft.rate.value;
+  return draft.rate.source === 'manual' && changed.rate !== draft.rate && !isKeptForCash;
+}
+
+export function evaluateDraftAmount(
+  draft: ExpenseDraft,
+  decimalMark: DecimalMark,
+): Result<MinorUnits, DraftAmountError> {
+  const amount = evaluateAmount(draft.amount, draft.currency, decimalMark);
+  if (!amount.ok) return amount;
+  if (amount.value === 0) return createFailure('amount_not_positive');
+  const amountHome = draft.rate.value === null ? 0 : convertToHome(amount.value, draft.rate.value, draft);
+  const isTooLarge =
+    countRequiredParts(amount.value, draft.currency) > MAX_PART_COUNT || amountHome >= LIMITS.minorUnits;
+  return isTooLarge ? createFailure('number_too_large') : amount;
+}
+
+/** Validates a draft and converts it to an expense. Issue messages are codes that the form translates. */
+export function createDraftSchema(decimalMark: DecimalMark): z.ZodType<ExpenseFields, ExpenseDraft> {
+  return z.custom<ExpenseDraft>().transform((draft, context) => {
+    const { amount, receipt, cashRates, ...fields } = draft;
+    const amountLocal = evaluateDraftAmount(draft, decimalMark);
+    if (!amountLocal.ok) {
+      context.addIssue({ code: 'custom', path: ['amount'], message: amountLocal.error });
+      return z.NEVER;
+    }
+    const expense = {
+      ...fields,
+      amountLocal: amountLocal.value,
+      category: draft.category ?? 'other',
+      merchant: draft.merchant.trim() || null,
+      note: draft.note.trim() || null,
+    };
+    if (!isSplitComplete(expense))
+      context.addIssue({ code: 'custom', path: ['split'], message: 'split_incomplete' });
+    return expense;
+  });
+}

@@ -1,0 +1,57 @@
+import { readOpenDecisions } from '../db/decisions';
+import { deleteReceiptReference, readReceiptReferences } from '../db/receipts';
+import { readRows } from '../db/rows';
+import type { FileStorage } from '../platform/servicePlatform';
+import type { AccountContext } from './accountContext';
+
+/** An image that was just picked and is still in the system's cache, or one in the account's directory. */
+export type ReceiptImage = { kind: 'picked'; uri: string } | { kind: 'stored'; path: string };
+
+function getReceiptDirectory(userId: string): string {
+  return `receipts/${userId}`;
+}
+
+/** Returns the image's relative path, first copying it out of the cache, which the system purges. */
+export async function storeReceiptImage(
+  { platform, userId }: AccountContext,
+  image: ReceiptImage,
+): Promise<string> {
+  if (image.kind === 'stored') return image.path;
+  const path = `${getReceiptDirectory(userId)}/${platform.generateId()}.jpg`;
+  await platform.files.copyFile(image.uri, path);
+  return path;
+}
+
+export async function deleteReceiptImages(
+  files: FileStorage,
+  userId: string,
+  keptPaths: ReadonlySet<string> = new Set(),
+): Promise<void> {
+  for (const path of await files.listFiles(getReceiptDirectory(userId))) {
+    if (!keptPaths.has(path)) await files.deleteFile(path);
+  }
+}
+
+/** Deletes images that no expense or decision refers to. It runs at start, when no Undo can bring one back. */
+export async function deleteUnusedReceiptImages({
+  database,
+  platform,
+  userId,
+}: AccountContext): Promise<void> {
+  const usedPaths = await database.write(async (transaction) => {
+    const references = await readReceiptReferences(transaction);
+    const expenses = await readRows(transaction, 'expenses', {
+      rowIds: references.map((reference) => reference.expenseId),
+    });
+    const referrers = [...expenses, ...(await readOpenDecisions(transaction))];
+    const usedIds = new Set(referrers.filter((row) => !row.data.deleted).map((row) => row.rowId));
+
+    const paths = new Set<string>();
+    for (const { expenseId, path } of references) {
+      if (usedIds.has(expenseId)) paths.add(path);
+      else await deleteReceiptReference(transaction, expenseId);
+    }
+    return paths;
+  });
+  await deleteReceiptImages(platform.files, userId, usedPaths);
+}

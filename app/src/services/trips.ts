@@ -1,0 +1,78 @@
+import type { Trip, TripFields } from '@waypurse/core/ledger/types';
+import { LIMITS } from '@waypurse/core/limits';
+import { createMemberContent } from '@waypurse/core/wire/participantRow';
+import { encodeTrip } from '@waypurse/core/wire/tripRow';
+
+import { upsertServerRows } from '../db/rows';
+import type { TripPreferences } from '../db/schema';
+import { mergeTripPreferences } from '../db/tripPreferences';
+import type { AccountContext } from './accountContext';
+import { commitEdits, type Revision, type RowEdit } from './edits';
+import { type Ledger, readTrips, type Tracked } from './ledger';
+import { checkLimit } from './ruleViolation';
+
+function toTripEdit(trip: Trip, base: Revision | null): RowEdit {
+  return { tripId: trip.id, table: 'trips', rowId: trip.id, content: encodeTrip(trip), base };
+}
+
+/** Creates a trip and returns its id. */
+export async function createTrip(
+  account: AccountContext,
+  fields: TripFields,
+  ownerName: string,
+): Promise<string> {
+  const { database, platform, userId } = account;
+  checkLimit('trip_limit', (await database.read(readTrips)).length + 1, LIMITS.tripsPerAccount);
+
+  const trip = {
+    ...fields,
+    id: platform.generateId(),
+    ownerId: userId,
+    ownerParticipantId: platform.generateId(),
+  };
+  // The server creates the owner's participant. A version 0 copy lets expenses name it until then.
+  const owner = {
+    tripId: trip.id,
+    table: 'participants',
+    rowId: trip.ownerParticipantId,
+    version: 0,
+    editId: platform.generateId(),
+    editedBy: null,
+    data: {
+      ...createMemberContent(userId, ownerName, 'owner'),
+      updated_at: new Date(platform.getTime()).toISOString(),
+      deleted: false,
+    },
+  } as const;
+  await commitEdits(account, [toTripEdit(trip, null)], {
+    writeLocalData: (transaction) => upsertServerRows(transaction, [owner]),
+  });
+  return trip.id;
+}
+
+/** `trip` is the copy that the form opened with. */
+export async function updateTrip(
+  account: AccountContext,
+  trip: Tracked<Trip>,
+  changes: Partial<TripFields>,
+  decisionId?: string,
+): Promise<void> {
+  await commitEdits(account, [toTripEdit({ ...trip, ...changes }, trip.revision)], { decisionId });
+}
+
+export async function deleteTrip(account: AccountContext, trip: Tracked<Trip>): Promise<void> {
+  await commitEdits(account, [{ ...toTripEdit(trip, trip.revision), deleted: true }]);
+}
+
+export function isHomeCurrencyLocked({ expenses, settlements }: Ledger): boolean {
+  return expenses.length + settlements.length > 0;
+}
+
+export async function updateTripPreferences(
+  account: AccountContext,
+  tripId: string,
+  changes: Partial<TripPreferences>,
+): Promise<void> {
+  await account.database.write((transaction) => mergeTripPreferences(transaction, tripId, changes));
+  await account.publishChange({ tripIds: [tripId] });
+}
