@@ -1,0 +1,21 @@
+import { createContext, use } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { DARK_THEME, LIGHT_THEME, type Theme } from './tokens';
+
+export const ThemeContext = createContext<Theme>(LIGHT_THEME);
+
+export function useTheme(): Theme {
+  return use(ThemeContext);
+}
+
+/** Builds a style sheet once per theme and returns a hook that selects the current one. */
+export function createStylesHook<Styles extends StyleSheet.NamedStyles<Styles>>(
+  buildStyles: (theme: Theme) => Styles,
+): () => Styles {
+  const lightStyles = StyleSheet.create(buildStyles(LIGHT_THEME));
+  const darkStyles = StyleSheet.create(buildStyles(DARK_THEME));
+  return function useStyles() {
+    return useTheme().isDark ? darkStyles : lightStyles;
+  };
+}
