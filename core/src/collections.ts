@@ -49,3 +49,8 @@ export function mergeSorted<Item>(
   }
   return merged.concat(left.slice(leftIndex));
 }
+
+/** Returns `items` without `item` if it is there, and with it otherwise. */
+export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
+  return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
+}

@@ -1,8 +1,8 @@
 import { Mutex } from 'async-mutex';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
-import type { SqlConnection } from '../platform/servicePlatform';
 import { MIGRATIONS } from './migrations';
+import type { SqlConnection } from '../platform/servicePlatform';
 
 export type Queryable = SqliteRemoteDatabase;
 

@@ -83,6 +83,8 @@ export interface Platform extends ServicePlatform {
   MapSurface: ComponentType<MapSurfaceProps>;
   pickImage(source: ImageSource): Promise<ImagePick>;
   recognizeText(imageUri: string, script: TextScript): Promise<TextLine[]>;
+  /** Reads a bundled file, given the value that importing it yields. */
+  readAssetAsBase64(assetModule: number): Promise<string>;
   /** Reports the deep link that launched the app, and each later one. */
   subscribeToLinks(listener: (url: string) => void): Unsubscribe;
   openSystemSettings(): Promise<void>;

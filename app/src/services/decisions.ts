@@ -1,17 +1,17 @@
 import { hasEqualContent } from '@waypurse/core/wire/rows';
 
-import type { Queryable } from '../db/database';
-import { closeDecisions, type Decision, readOpenDecisions } from '../db/decisions';
 import type { AccountContext } from './accountContext';
 import { commitEdits, getRevision } from './edits';
+import type { Queryable } from '../db/database';
+import { closeDecisions, type Decision, readOpenDecisions } from '../db/decisions';
 
 export type { Decision } from '../db/decisions';
 export type { RowCopy } from '../db/rows';
 
+export type Conflict = Decision & { current: NonNullable<Decision['current']> };
+
 /** A conflict needs a current copy to choose against. Without one, its trip is gone. */
-export function isConflict(
-  decision: Decision,
-): decision is Decision & { current: NonNullable<Decision['current']> } {
+export function isConflict(decision: Decision): decision is Conflict {
   return decision.kind !== 'rejected' && decision.current !== undefined;
 }
 

@@ -1,12 +1,12 @@
 import { type ContentByTable, PAYLOAD_SCHEMAS, type TableName } from '@waypurse/core/wire/rows';
 
+import type { AccountContext } from './accountContext';
+import { RuleViolation } from './ruleViolation';
 import type { Queryable } from '../db/database';
 import { closeDecisions } from '../db/decisions';
 import { appendEntries } from '../db/outbox';
 import type { RowCopy, RowKey } from '../db/rows';
 import { readSyncState } from '../db/syncState';
-import type { AccountContext } from './accountContext';
-import { RuleViolation } from './ruleViolation';
 
 /** Identifies the copy of a row that an edit starts from. */
 export interface Revision {

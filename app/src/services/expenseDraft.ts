@@ -3,6 +3,7 @@ import type { CategoryKey, ExpenseFields } from '@waypurse/core/ledger/types';
 import { LIMITS } from '@waypurse/core/limits';
 import {
   countRequiredParts,
+  type DecimalString,
   type MinorUnits,
   toDecimalString,
   toMinorUnits,
@@ -25,9 +26,9 @@ import { createFailure, type Result } from '@waypurse/core/result';
 import { createEqualSplit, isSplitComplete } from '@waypurse/core/splits/shares';
 import { z } from 'zod';
 
-import type { TripPreferences } from '../db/schema';
-import type { Ledger } from './ledger';
+import { type Ledger, listCurrentParticipantIds } from './ledger';
 import type { ReceiptImage } from './receiptImages';
+import type { TripPreferences } from '../db/schema';
 
 export type CashRates = TripPreferences['cashRates'];
 
@@ -66,12 +67,22 @@ export function createAmountInput(
   };
 }
 
-export function createEmptyDraft(
-  { trip, participants, preferences, selfId }: Ledger,
-  today: Day,
-): ExpenseDraft {
+/** The currency last used on this phone, or else the trip's default. */
+export function getLocalCurrency({ preferences, trip }: Ledger): CurrencyCode {
+  return preferences.lastCurrency ?? trip.defaultCurrency;
+}
+
+export function findLatestRate({ expenses }: Ledger, currency: CurrencyCode): DecimalString | null {
+  return (
+    expenses.find((expense) => expense.currency === currency && expense.rate.value !== null)?.rate.value ??
+    null
+  );
+}
+
+export function createEmptyDraft(ledger: Ledger, today: Day): ExpenseDraft {
+  const { trip, preferences, selfId } = ledger;
   const key = {
-    currency: preferences.lastCurrency ?? trip.defaultCurrency,
+    currency: getLocalCurrency(ledger),
     homeCurrency: trip.homeCurrency,
     spentOn: today,
   };
@@ -85,9 +96,7 @@ export function createEmptyDraft(
     location: null,
     pacing: { kind: 'daily' },
     payerId: selfId,
-    split: createEqualSplit(
-      participants.filter((participant) => !participant.isFormerMember).map(({ id }) => id),
-    ),
+    split: createEqualSplit(listCurrentParticipantIds(ledger)),
     lineItems: [],
     receipt: null,
     cashRates: preferences.cashRates,
@@ -202,6 +211,8 @@ export function createDraftSchema(decimalMark: DecimalMark): z.ZodType<ExpenseFi
     };
     if (!isSplitComplete(expense))
       context.addIssue({ code: 'custom', path: ['split'], message: 'split_incomplete' });
+    if (draft.note.trim().length > LIMITS.noteLength)
+      context.addIssue({ code: 'custom', path: ['note'], message: 'note_too_long' });
     return expense;
   });
 }

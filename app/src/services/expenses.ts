@@ -3,14 +3,14 @@ import type { Expense, ExpenseFields } from '@waypurse/core/ledger/types';
 import { LIMITS } from '@waypurse/core/limits';
 import { encodeExpense } from '@waypurse/core/wire/expenseRow';
 
-import { deleteReceiptReference, writeReceiptReference } from '../db/receipts';
-import type { TripPreferences } from '../db/schema';
-import { mergeTripPreferences } from '../db/tripPreferences';
 import type { AccountContext } from './accountContext';
 import { commitEdits, type Revision, type RowEdit } from './edits';
 import type { Ledger, Tracked } from './ledger';
 import { type ReceiptImage, storeReceiptImage } from './receiptImages';
 import { checkLimit } from './ruleViolation';
+import { deleteReceiptReference, writeReceiptReference } from '../db/receipts';
+import type { TripPreferences } from '../db/schema';
+import { mergeTripPreferences } from '../db/tripPreferences';
 
 export interface SaveExpenseOptions {
   /** The copy that the form opened with. Omitted for a new expense. */

@@ -1,3 +1,4 @@
+import { mergeSorted } from '@waypurse/core/collections';
 import { resolveCategory } from '@waypurse/core/ledger/categories';
 import { compareExpenses } from '@waypurse/core/ledger/expense';
 import type { CustomCategory, Expense, Participant, Settlement, Trip } from '@waypurse/core/ledger/types';
@@ -9,14 +10,13 @@ import { decodeParticipant } from '@waypurse/core/wire/participantRow';
 import type { ContentByTable, TableName } from '@waypurse/core/wire/rows';
 import { decodeSettlement } from '@waypurse/core/wire/settlementRow';
 import { decodeTrip } from '@waypurse/core/wire/tripRow';
-import { mergeSorted } from '@waypurse/core/collections';
 
+import { getRevision, type Revision } from './edits';
 import type { Queryable } from '../db/database';
 import { readReceiptReferences } from '../db/receipts';
 import { type LocalRow, readRows, type RowKey } from '../db/rows';
 import type { TripPreferences } from '../db/schema';
 import { readTripPreferences } from '../db/tripPreferences';
-import { getRevision, type Revision } from './edits';
 
 /** An entity with the state needed to edit it and to show whether it has synced. */
 export type Tracked<Entity> = Entity & { revision: Revision; isQueued: boolean };
@@ -151,4 +151,9 @@ export async function refreshLedger(
 
 export function isSharedTrip(ledger: Pick<Ledger, 'participants'>): boolean {
   return ledger.participants.length > 1;
+}
+
+/** Lists everyone but those who have left the trip, who are not preselected in new splits. */
+export function listCurrentParticipantIds({ participants }: Pick<Ledger, 'participants'>): string[] {
+  return participants.filter((participant) => !participant.isFormerMember).map(({ id }) => id);
 }

@@ -1,9 +1,9 @@
 import { toLocalDay } from '@waypurse/core/calendar';
 import type { RateKey } from '@waypurse/core/rates/expenseRate';
 
+import type { AccountContext, DataChange } from './accountContext';
 import { Database } from '../db/database';
 import type { ServicePlatform } from '../platform/servicePlatform';
-import type { AccountContext, DataChange } from './accountContext';
 import { ApiClient, emptyReplySchema } from './api/apiClient';
 import { ignoreRequestError } from './api/requestError';
 import { createPendingRateTask } from './rates/pendingRateTask';

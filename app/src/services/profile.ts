@@ -24,3 +24,7 @@ export async function resendVerification({ api }: AccountContext): Promise<void>
 export function replaceShareId({ api }: AccountContext): Promise<User> {
   return api.post('/account/share-id', userReplySchema);
 }
+
+export function deleteAccount({ api }: AccountContext): Promise<void> {
+  return api.delete('/account');
+}

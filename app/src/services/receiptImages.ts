@@ -1,8 +1,8 @@
+import type { AccountContext } from './accountContext';
 import { readOpenDecisions } from '../db/decisions';
 import { deleteReceiptReference, readReceiptReferences } from '../db/receipts';
 import { readRows } from '../db/rows';
 import type { FileStorage } from '../platform/servicePlatform';
-import type { AccountContext } from './accountContext';
 
 /** An image that was just picked and is still in the system's cache, or one in the account's directory. */
 export type ReceiptImage = { kind: 'picked'; uri: string } | { kind: 'stored'; path: string };

@@ -1,11 +1,12 @@
 import type { Settlement, Transfer } from '@waypurse/core/ledger/types';
-import { deriveSettlementId } from '@waypurse/core/splits/transfers';
+import { type Balance, computeBalances } from '@waypurse/core/splits/balances';
+import { deriveSettlementId, suggestTransfers } from '@waypurse/core/splits/transfers';
 import { encodeSettlement } from '@waypurse/core/wire/settlementRow';
 
-import { readRow } from '../db/rows';
 import type { AccountContext } from './accountContext';
 import { commitEdits, createStamp, estimateServerTime, getRevision } from './edits';
 import type { Ledger, Tracked } from './ledger';
+import { readRow } from '../db/rows';
 
 export async function recordSettlement(
   account: AccountContext,
@@ -41,4 +42,20 @@ export async function undoSettlement(
   await commitEdits(account, [
     { tripId, table: 'settlements', rowId: settlement.id, content, base: settlement.revision, deleted: true },
   ]);
+}
+
+export function computeLedgerBalances({
+  participants,
+  expenses,
+  settlements,
+}: Pick<Ledger, 'participants' | 'expenses' | 'settlements'>): {
+  balances: Balance[];
+  transfers: Transfer[];
+} {
+  const balances = computeBalances(
+    participants.map(({ id }) => id),
+    expenses,
+    settlements,
+  );
+  return { balances, transfers: suggestTransfers(balances, settlements) };
 }

@@ -3,32 +3,33 @@ import { LIMITS } from '@waypurse/core/limits';
 import { createMemberContent } from '@waypurse/core/wire/participantRow';
 import { encodeTrip } from '@waypurse/core/wire/tripRow';
 
-import { upsertServerRows } from '../db/rows';
-import type { TripPreferences } from '../db/schema';
-import { mergeTripPreferences } from '../db/tripPreferences';
 import type { AccountContext } from './accountContext';
 import { commitEdits, type Revision, type RowEdit } from './edits';
 import { type Ledger, readTrips, type Tracked } from './ledger';
 import { checkLimit } from './ruleViolation';
+import { upsertServerRows } from '../db/rows';
+import type { TripPreferences } from '../db/schema';
+import { mergeTripPreferences } from '../db/tripPreferences';
 
 function toTripEdit(trip: Trip, base: Revision | null): RowEdit {
   return { tripId: trip.id, table: 'trips', rowId: trip.id, content: encodeTrip(trip), base };
 }
 
-/** Creates a trip and returns its id. */
+/** Creates a trip and returns its id. A `rejected` creation keeps its ids, which its other entries name. */
 export async function createTrip(
   account: AccountContext,
   fields: TripFields,
   ownerName: string,
+  rejected?: (Trip & { decisionId?: string }) | null,
 ): Promise<string> {
   const { database, platform, userId } = account;
   checkLimit('trip_limit', (await database.read(readTrips)).length + 1, LIMITS.tripsPerAccount);
 
   const trip = {
     ...fields,
-    id: platform.generateId(),
+    id: rejected?.id ?? platform.generateId(),
     ownerId: userId,
-    ownerParticipantId: platform.generateId(),
+    ownerParticipantId: rejected?.ownerParticipantId ?? platform.generateId(),
   };
   // The server creates the owner's participant. A version 0 copy lets expenses name it until then.
   const owner = {
@@ -45,6 +46,7 @@ export async function createTrip(
     },
   } as const;
   await commitEdits(account, [toTripEdit(trip, null)], {
+    decisionId: rejected?.decisionId,
     writeLocalData: (transaction) => upsertServerRows(transaction, [owner]),
   });
   return trip.id;
@@ -57,7 +59,15 @@ export async function updateTrip(
   changes: Partial<TripFields>,
   decisionId?: string,
 ): Promise<void> {
-  await commitEdits(account, [toTripEdit({ ...trip, ...changes }, trip.revision)], { decisionId });
+  const updatedTrip = { ...trip, ...changes };
+  await commitEdits(account, [toTripEdit(updatedTrip, trip.revision)], {
+    decisionId,
+    async writeLocalData(transaction) {
+      // A newly chosen default would otherwise be hidden by the remembered currency.
+      if (updatedTrip.defaultCurrency !== trip.defaultCurrency)
+        await mergeTripPreferences(transaction, trip.id, { lastCurrency: null });
+    },
+  });
 }
 
 export async function deleteTrip(account: AccountContext, trip: Tracked<Trip>): Promise<void> {

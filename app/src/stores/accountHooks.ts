@@ -2,9 +2,9 @@ import { createContext, use, useEffect, useSyncExternalStore } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { useStore } from 'zustand';
 
+import type { Account, AccountState } from './accountStore';
 import { usePlatform } from '../platform/PlatformContext';
 import type { Ledger } from '../services/ledger';
-import type { Account, AccountState } from './accountStore';
 
 export const CurrentAccountContext = createContext<Account | null>(null);
 

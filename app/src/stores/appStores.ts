@@ -2,9 +2,9 @@ import type { User } from '@waypurse/core/wire/accounts';
 import { createContext, use } from 'react';
 import { type StoreApi, useStore } from 'zustand';
 
-import type { ServicePlatform } from '../platform/servicePlatform';
 import { createSessionStore, type SessionState } from './sessionStore';
 import { createSettingsStore, type Settings } from './settingsStore';
+import type { ServicePlatform } from '../platform/servicePlatform';
 
 /** The stores that exist whether or not someone is signed in. */
 export interface AppStores {

@@ -1,8 +1,8 @@
 import { clampDay, type Day, type DayRange, listDays } from '../calendar';
 import { addToTotal } from '../collections';
+import { spreadAmount } from './pace';
 import type { Expense } from '../ledger/types';
 import type { MinorUnits } from '../money/amount';
-import { spreadAmount } from './pace';
 
 export interface DailySpending {
   day: Day;

@@ -1,6 +1,6 @@
 import { clampDay, type DayRange } from '../calendar';
-import type { Expense, Pacing } from '../ledger/types';
 import type { BudgetPace, Pace } from './pace';
+import type { Expense, Pacing } from '../ledger/types';
 
 export interface PacingSuggestion<Item extends Expense> {
   expense: Item;

@@ -1,7 +1,7 @@
+import { sumBy } from '../collections';
+import { countRequiredParts, divideEvenly, type MinorUnits } from '../money/amount';
 import { convertToHome } from '../rates/conversion';
 import { computeShares, type Split } from '../splits/shares';
-import { countRequiredParts, divideEvenly, type MinorUnits } from '../money/amount';
-import { sumBy } from '../collections';
 import { compareStrings } from '../text';
 import type { Expense, ExpenseFields, ExpenseIdentity } from './types';
 

@@ -1,8 +1,8 @@
 import { groupBy, sumBy } from '../collections';
+import type { Expense } from './types';
 import { type DecimalString, type MinorUnits, toDecimalString } from '../money/amount';
 import type { CurrencyCode } from '../money/currencies';
 import { computeRate } from '../rates/conversion';
-import type { Expense } from './types';
 
 export interface Total {
   /** In the home currency. Unconverted expenses are left out. */

@@ -1,4 +1,4 @@
-import type { Day, DayRange } from '../calendar';
+import type { DayRange } from '../calendar';
 import type { MinorUnits } from '../money/amount';
 import type { CurrencyCode } from '../money/currencies';
 import type { KeyedRate } from '../rates/expenseRate';

@@ -53,10 +53,6 @@ function splitIntoSteps(text: string): Step[] {
   return steps;
 }
 
-export function hasOperator(text: string): boolean {
-  return splitIntoSteps(text).length > 1;
-}
-
 /** Evaluates the amount field with the usual precedence and rounds half up once, at the end. */
 export function evaluateAmount(
   input: AmountInput,

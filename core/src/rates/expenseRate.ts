@@ -1,7 +1,7 @@
 import type { Day } from '../calendar';
+import { computeRate, type CurrencyPair } from './conversion';
 import type { DecimalString } from '../money/amount';
 import type { RateTable } from '../wire/rates';
-import { computeRate, type CurrencyPair } from './conversion';
 
 export const RATE_SOURCES = ['live', 'manual', 'pending'] as const;
 export type RateSource = (typeof RATE_SOURCES)[number];

@@ -1,3 +1,4 @@
+import type { ExpensePayload } from './expenseSchema';
 import { getShare } from '../ledger/expense';
 import type { Expense, Pacing } from '../ledger/types';
 import {
@@ -9,7 +10,6 @@ import {
 } from '../money/amount';
 import type { CurrencyCode } from '../money/currencies';
 import { computeShares, getWeightDecimals, type Split } from '../splits/shares';
-import type { ExpensePayload } from './expenseSchema';
 
 type SplitPayload = ExpensePayload['splits'][number];
 

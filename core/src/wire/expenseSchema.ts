@@ -1,10 +1,6 @@
 import { z } from 'zod';
 
 import { LIMITS } from '../limits';
-import { countDecimals, toMinorUnits } from '../money/amount';
-import { convertToHome, isValidManualRate } from '../rates/conversion';
-import { RATE_ORIGINS, RATE_SOURCES } from '../rates/expenseRate';
-import { getWeightDecimals, isSplitComplete, SPLIT_MODES } from '../splits/shares';
 import { decodeSplit } from './expenseRow';
 import {
   categoryKeySchema,
@@ -18,6 +14,10 @@ import {
   isRepresentable,
   signedDecimalSchema,
 } from './primitives';
+import { countDecimals, toMinorUnits } from '../money/amount';
+import { convertToHome, isValidManualRate } from '../rates/conversion';
+import { RATE_ORIGINS, RATE_SOURCES } from '../rates/expenseRate';
+import { getWeightDecimals, isSplitComplete, SPLIT_MODES } from '../splits/shares';
 
 const expenseFieldsSchema = z.object({
   payer_id: idSchema,

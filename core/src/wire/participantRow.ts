@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import type { Participant } from '../ledger/types';
 import { nameSchema } from './primitives';
+import type { Participant } from '../ledger/types';
 
 export const participantPayloadSchema = z.object({ guest_name: nameSchema });
 

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
+import { currencySchema, decimalSchema, idSchema, instantSchema, isPositiveAmount } from './primitives';
 import type { Settlement } from '../ledger/types';
 import { toDecimalString, toMinorUnits } from '../money/amount';
-import { currencySchema, decimalSchema, idSchema, instantSchema, isPositiveAmount } from './primitives';
 
 export const settlementPayloadSchema = z
   .object({

@@ -3,7 +3,6 @@ import { z } from 'zod';
 import { countDays } from '../calendar';
 import type { Trip } from '../ledger/types';
 import { LIMITS } from '../limits';
-import { toDecimalString, toMinorUnits } from '../money/amount';
 import {
   categoryKeySchema,
   colorSchema,
@@ -15,6 +14,7 @@ import {
   isPositiveAmount,
   nameSchema,
 } from './primitives';
+import { toDecimalString, toMinorUnits } from '../money/amount';
 
 export const tripPayloadSchema = z
   .object({

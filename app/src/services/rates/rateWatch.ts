@@ -1,8 +1,8 @@
 import type { ExpenseRate, RateKey } from '@waypurse/core/rates/expenseRate';
 
-import type { NetworkMonitor } from '../../platform/servicePlatform';
 import type { RateClient, RateLookup } from './rateClient';
 import { RetryingTask } from './retryingTask';
+import type { NetworkMonitor } from '../../platform/servicePlatform';
 
 export interface RateProgress {
   status: RateLookup['status'] | 'loading';

@@ -1,6 +1,7 @@
 import { LIMITS } from '@waypurse/core/limits';
 import { type EntryResult, pushResponseSchema } from '@waypurse/core/wire/sync';
 
+import { toServerRow, toWireEntry } from './wireRows';
 import type { Queryable } from '../../db/database';
 import { deleteDecisions, insertDecisions, readUnreportedEditIds } from '../../db/decisions';
 import { deleteEntries, incrementAttempts, type OutboxEntry, readOldestEntries } from '../../db/outbox';
@@ -9,7 +10,6 @@ import { readSyncState } from '../../db/syncState';
 import type { AccountContext } from '../accountContext';
 import { emptyReplySchema } from '../api/apiClient';
 import { RequestError } from '../api/requestError';
-import { toServerRow, toWireEntry } from './wireRows';
 
 /** At most 3 bytes each in UTF-8. Far below the request limit, so that a slow link sends a batch in time. */
 const MAX_BATCH_CHARACTERS = 128 * 1024;

@@ -1,7 +1,7 @@
 import type { AccountContext } from '../accountContext';
-import { isRequestError } from '../api/requestError';
 import { pullChanges } from './pull';
 import { pushOutbox, reportResolvedDecisions } from './push';
+import { isRequestError } from '../api/requestError';
 
 /** Pushes, then pulls. Cycles of one account must not overlap. */
 export async function runSyncCycle(account: AccountContext): Promise<void> {

@@ -1,0 +1,104 @@
+import { getCurrency } from '@waypurse/core/money/currencies';
+import { MAX_NUMBER_INPUT_LENGTH } from '@waypurse/core/money/numberParser';
+import { type ReactElement, type Ref, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import { useExpenseForm } from './ExpenseFormContext';
+import { FONT_FAMILIES, FONT_SIZES } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
+import { CurrencySheet } from '../currency/CurrencySheet';
+import { Chip } from '../ui/Chip';
+import { estimateWidthInEms } from '../ui/FittedText';
+import { Icon } from '../ui/Icon';
+import { Row } from '../ui/Layout';
+import { Text } from '../ui/Text';
+import { useMeasuredWidth } from '../ui/useMeasuredWidth';
+
+const CURRENCY_CHIP_WIDTH = 120;
+const MIN_FONT_SIZE = 16;
+
+/** The currency and the typed amount. It is a text input without the system keyboard, so paste and hardware keys work. */
+export function AmountField({
+  inputRef,
+  onSubmit,
+}: {
+  inputRef: Ref<TextInput>;
+  onSubmit(): void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { ledger, draft, updateDraft, updateRateKey } = useExpenseForm();
+  const { width, onLayout } = useMeasuredWidth();
+  const [isChoosingCurrency, setIsChoosingCurrency] = useState(false);
+  const { currency } = draft;
+  const visibleText = draft.amount.text || '0';
+  const fittedSize = width > 0 ? (width - CURRENCY_CHIP_WIDTH) / estimateWidthInEms(visibleText) : Infinity;
+  const fontSize = Math.max(Math.min(fittedSize, FONT_SIZES.amount), MIN_FONT_SIZE);
+
+  return (
+    <Row gap="md" justify="center" onLayout={onLayout}>
+      <Chip
+        label={`${getCurrency(currency).flag} ${currency}`}
+        aria-label={`${t('field.currency')}: ${currency}`}
+        onPress={() => setIsChoosingCurrency(true)}
+      >
+        <Icon name="chevron-down" size={14} />
+      </Chip>
+      <View style={styles.amount}>
+        {/* An invisible copy gives the input the width of its text, which keeps the row centred. */}
+        <Text
+          aria-hidden
+          weight="bold"
+          numberOfLines={1}
+          allowFontScaling={false}
+          style={[styles.widthTemplate, { fontSize }]}
+        >
+          {visibleText}
+        </Text>
+        <TextInput
+          ref={inputRef}
+          aria-label={t('field.amount')}
+          value={draft.amount.text}
+          placeholder="0"
+          placeholderTextColor={colors.secondary}
+          autoFocus
+          autoCorrect={false}
+          showSoftInputOnFocus={false}
+          allowFontScaling={false}
+          maxLength={MAX_NUMBER_INPUT_LENGTH + 1}
+          selectionColor={colors.accentFill}
+          submitBehavior="submit"
+          onChangeText={(text) => updateDraft({ amount: { text, typedCurrency: currency } })}
+          onSubmitEditing={onSubmit}
+          style={[styles.input, { fontSize, color: colors.text }]}
+        />
+      </View>
+      {isChoosingCurrency ? (
+        <CurrencySheet
+          value={currency}
+          tripCurrencies={[
+            ledger.trip.defaultCurrency,
+            ledger.trip.homeCurrency,
+            ...ledger.expenses.map((expense) => expense.currency),
+          ]}
+          onSelect={(code) => updateRateKey({ currency: code })}
+          onClose={() => setIsChoosingCurrency(false)}
+        />
+      ) : null}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  amount: { flexShrink: 1, justifyContent: 'center', height: 64, minWidth: 44 },
+  widthTemplate: { opacity: 0, paddingRight: 8 },
+  input: {
+    position: 'absolute',
+    inset: 0,
+    width: '100%',
+    padding: 0,
+    fontFamily: FONT_FAMILIES.bold,
+    includeFontPadding: false,
+  },
+});

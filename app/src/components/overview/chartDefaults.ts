@@ -1,0 +1,15 @@
+/** The space that gifted-charts adds above its `height`. */
+export const CHART_TOP_PADDING = 10;
+
+/** Strips a gifted-charts chart to its plot. Labels and touch targets are drawn as accessible views over it. */
+export const BARE_CHART_PROPS = {
+  hideRules: true,
+  hideYAxisText: true,
+  yAxisThickness: 0,
+  xAxisThickness: 0,
+  yAxisLabelWidth: 0,
+  xAxisLabelsHeight: 0,
+  initialSpacing: 0,
+  endSpacing: 0,
+  disableScroll: true,
+} as const;
