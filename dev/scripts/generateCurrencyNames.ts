@@ -4,7 +4,7 @@ import { writeFileSync } from 'node:fs';
 import cldr from 'cldr-core/supplemental/currencyData.json';
 import * as isoCurrencies from 'dinero.js/currencies';
 
-type CurrencyPeriods = Record<string, { _to?: string; _tender?: string } | undefined>[];
+type CurrencyPeriods = Record<string, { _from?: string; _to?: string; _tender?: string } | undefined>[];
 
 const OUTPUT_PATH = 'core/src/money/currencyNames.json';
 /** Currencies withdrawn since this day stay selectable for recent trips. */

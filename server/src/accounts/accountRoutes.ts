@@ -1,12 +1,12 @@
 import { accountPatchSchema, userResponseSchema, verifyRequestSchema } from '@waypurse/core/wire/accounts';
 
 import type { ServerContext } from '../context';
-import type { Api } from '../http/types';
 import { deleteAccount, updateProfile } from './profile';
 import { generateShareId } from './secrets';
 import { deleteSession, getBearerToken } from './sessions';
 import { getUser, toWireUser, updateUser } from './users';
 import { sendVerificationMail, verifyEmail } from './verification';
+import type { Api } from '../http/types';
 
 export function registerAccountRoutes(api: Api, context: ServerContext): void {
   const { database } = context;

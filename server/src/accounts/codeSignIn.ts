@@ -2,12 +2,12 @@ import { hash as hashPassword } from '@node-rs/argon2';
 import type { RedeemMagicLinkRequest, RedeemResetRequest, Session } from '@waypurse/core/wire/accounts';
 
 import type { ServerContext } from '../context';
-import { runTransaction } from '../db/connection';
-import { buildCodeMail } from '../mail/codeMail';
 import { createInvalidCodeError, issueCode, redeemCode } from './codes';
 import { generateToken } from './secrets';
 import { createSession, deleteUserSessions } from './sessions';
 import { findUserByEmail, updateUser, type UserRecord } from './users';
+import { runTransaction } from '../db/connection';
+import { buildCodeMail } from '../mail/codeMail';
 
 type SignInPurpose = 'magic-link' | 'reset';
 

@@ -2,11 +2,11 @@ import type { CodePurpose } from '@waypurse/core/sharing/links';
 import { and, eq, gt, lt, lte, sql } from 'drizzle-orm';
 
 import type { ServerContext } from '../context';
+import { consumeQuota } from './quotas';
+import { generateCode, hashSecret } from './secrets';
 import type { Queryable } from '../db/connection';
 import { mailCodes } from '../db/schema';
 import { ApiError } from '../http/apiError';
-import { consumeQuota } from './quotas';
-import { generateCode, hashSecret } from './secrets';
 
 /** Identifies a code. `requestId` is the asking phone's secret, or the user's id for a verification. */
 export interface CodeRequest {

@@ -2,14 +2,14 @@ import { hash as hashPassword, verify as verifyPassword } from '@node-rs/argon2'
 import type { LoginRequest, Session, SignUpRequest } from '@waypurse/core/wire/accounts';
 
 import type { ServerContext } from '../context';
-import { runTransaction } from '../db/connection';
-import { users } from '../db/schema';
-import { ApiError } from '../http/apiError';
 import { consumeQuota } from './quotas';
 import { generateShareId } from './secrets';
 import { createSession } from './sessions';
 import { findUserByEmail, lockUser } from './users';
 import { sendVerificationMail } from './verification';
+import { runTransaction } from '../db/connection';
+import { users } from '../db/schema';
+import { ApiError } from '../http/apiError';
 
 function createInvalidCredentialsError(): ApiError {
   return new ApiError(401, 'invalid_credentials', 'email or password is wrong');

@@ -2,13 +2,13 @@ import type { AccountPatch } from '@waypurse/core/wire/accounts';
 import { eq } from 'drizzle-orm';
 
 import type { ServerContext } from '../context';
+import { deleteCodesForEmail } from './codes';
+import { lockUser, updateUser, type UserRecord } from './users';
 import { runTransaction } from '../db/connection';
 import { users } from '../db/schema';
 import { leaveTrip } from '../sharing/departures';
 import { listActiveTripIds } from '../sharing/memberships';
 import { withLockedTrip } from '../sync/lockedTrip';
-import { deleteCodesForEmail } from './codes';
-import { lockUser, updateUser, type UserRecord } from './users';
 
 /** Applies `patch` and copies a new name to the user's participant in each trip. */
 export async function updateProfile(

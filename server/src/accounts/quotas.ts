@@ -1,10 +1,10 @@
 import { and, eq, gt, lte, sql } from 'drizzle-orm';
 
 import type { ServerContext } from '../context';
+import { hashSecret } from './secrets';
 import { type Queryable, runTransaction } from '../db/connection';
 import { quotaEvents } from '../db/schema';
 import { ApiError } from '../http/apiError';
-import { hashSecret } from './secrets';
 
 const QUOTAS = {
   failedLogins: {

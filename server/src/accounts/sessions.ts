@@ -1,11 +1,11 @@
 import type { Session } from '@waypurse/core/wire/accounts';
 import { eq } from 'drizzle-orm';
 
+import { generateToken, hashSecret } from './secrets';
+import { toWireUser, type UserRecord } from './users';
 import type { Queryable } from '../db/connection';
 import { sessions } from '../db/schema';
 import { ApiError } from '../http/apiError';
-import { generateToken, hashSecret } from './secrets';
-import { toWireUser, type UserRecord } from './users';
 
 export function createUnauthorizedError(): ApiError {
   return new ApiError(401, 'unauthorized', 'the Authorization header must hold a valid bearer token');

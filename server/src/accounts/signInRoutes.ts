@@ -9,9 +9,9 @@ import {
 } from '@waypurse/core/wire/accounts';
 
 import type { ServerContext } from '../context';
-import type { Api } from '../http/types';
 import { redeemMagicLink, redeemReset, requestSignInCode } from './codeSignIn';
 import { logIn, signUp } from './passwordSignIn';
+import type { Api } from '../http/types';
 
 const SESSION_ROUTE = { security: [], response: { 200: sessionSchema } };
 const CODE_REQUEST_ROUTE = {

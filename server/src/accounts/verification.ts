@@ -1,8 +1,8 @@
 import type { ServerContext } from '../context';
-import { ApiError } from '../http/apiError';
-import { buildCodeMail } from '../mail/codeMail';
 import { issueCode, redeemCode } from './codes';
 import { updateUser, type UserRecord } from './users';
+import { ApiError } from '../http/apiError';
+import { buildCodeMail } from '../mail/codeMail';
 
 export async function sendVerificationMail(context: ServerContext, user: UserRecord): Promise<void> {
   if (user.emailVerified) return;

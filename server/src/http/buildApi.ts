@@ -13,18 +13,18 @@ import {
 } from 'fastify';
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 
+import { ApiError } from './apiError';
 import { registerAccountRoutes } from '../accounts/accountRoutes';
 import { authenticateToken, getBearerToken } from '../accounts/sessions';
 import { registerSignInRoutes } from '../accounts/signInRoutes';
 import type { ServerContext } from '../context';
+import { handleError } from './errorHandler';
+import { registerOpenApi } from './openApi';
+import type { Api } from './types';
 import { registerLinkPage } from '../mail/linkPage';
 import { registerRateRoutes } from '../rates/routes';
 import { registerSharingRoutes } from '../sharing/routes';
 import { registerPullRoute, registerPushRoutes } from '../sync/routes';
-import { ApiError } from './apiError';
-import { handleError } from './errorHandler';
-import { registerOpenApi } from './openApi';
-import type { Api } from './types';
 
 /** Generous, because a hostel shares one IP address. Quotas per e-mail address stop guessing. */
 const SIGN_IN_REQUESTS_PER_MINUTE = 1200;

@@ -1,8 +1,8 @@
 import { LIMITS } from '@waypurse/core/limits';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
-import { isConnectionError } from '../db/connection';
 import { ApiError } from './apiError';
+import { isConnectionError } from '../db/connection';
 
 const MAX_MESSAGE_LENGTH = 500;
 

@@ -2,8 +2,8 @@ import { buildCodeLink, CODE_PURPOSES } from '@waypurse/core/sharing/links';
 import { codeSchema } from '@waypurse/core/wire/accounts';
 import { z } from 'zod';
 
-import type { Api } from '../http/types';
 import { renderCodeHtml } from './codeMail';
+import type { Api } from '../http/types';
 
 /** Serves the target of a mailed link. It touches no data, because mail scanners fetch links. */
 export function registerLinkPage(api: Api): void {

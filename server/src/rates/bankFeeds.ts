@@ -2,10 +2,10 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import type { Day } from '@waypurse/core/calendar';
 
-import type { PerEurRates } from '../db/schema';
 import { parseBdiCsv } from './bdiFile';
 import { parseEcbHistory, parseEcbXml } from './ecbFiles';
 import type { EcbRange, RateFeeds } from './rateFeeds';
+import type { PerEurRates } from '../db/schema';
 
 const ECB_FILE_NAMES: Record<EcbRange, string> = {
   latest: 'eurofxref-daily.xml',

@@ -1,8 +1,8 @@
 import type { Day } from '@waypurse/core/calendar';
 import Papa from 'papaparse';
 
-import type { PerEurRates } from '../db/schema';
 import { perEurRatesSchema } from './rateFeeds';
+import type { PerEurRates } from '../db/schema';
 
 /** Parses Banca d'Italia's dailyRates CSV for `day`. */
 export function parseBdiCsv(csv: string, day: Day): PerEurRates {

@@ -4,11 +4,11 @@ import pTimeout from 'p-timeout';
 import type { Logger } from 'pino';
 
 import type { BackgroundTasks } from '../backgroundTasks';
-import type { Database } from '../db/connection';
 import { isClosingDay, toFrankfurtDay } from './bankCalendar';
 import type { EcbRange, RateFeeds } from './rateFeeds';
 import { readRateDays, storeBdiRates, type StoredRateDay, storeEcbRates } from './rateStore';
 import { listCandidateDays, selectTable, type TableSelection } from './selectTable';
+import type { Database } from '../db/connection';
 
 interface RateServiceDependencies {
   database: Database;

@@ -2,9 +2,9 @@ import { type Day, listDays } from '@waypurse/core/calendar';
 import { splitIntoChunks } from '@waypurse/core/collections';
 import { and, eq, inArray, isNull } from 'drizzle-orm';
 
+import type { PublishedRates } from './rateFeeds';
 import { type Database, runTransaction } from '../db/connection';
 import { type PerEurRates, rateDays } from '../db/schema';
-import type { PublishedRates } from './rateFeeds';
 
 export type StoredRateDay = typeof rateDays.$inferSelect;
 

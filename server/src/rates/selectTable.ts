@@ -1,9 +1,9 @@
 import { type Day, shiftDay } from '@waypurse/core/calendar';
 import { MAX_FALLBACK_DAYS, type RateProvider, type RateTable } from '@waypurse/core/wire/rates';
 
-import type { PerEurRates } from '../db/schema';
 import { isClosingDay } from './bankCalendar';
 import type { StoredRateDay } from './rateStore';
+import type { PerEurRates } from '../db/schema';
 
 export type TableSelection =
   | { status: 'found'; table: RateTable }

@@ -4,12 +4,12 @@ import { LIMITS } from '@waypurse/core/limits';
 import type { AddMemberRequest, MemberResponse } from '@waypurse/core/wire/sharing';
 
 import type { ServerContext } from '../context';
-import { ApiError } from '../http/apiError';
-import { type LockedTrip, withLockedTrip } from '../sync/lockedTrip';
-import type { StoredRow } from '../sync/storedRow';
 import { leaveTrip } from './departures';
 import { PARTICIPANT_LIMIT_MESSAGE, startMembership, TRIP_LIMIT_MESSAGE } from './memberships';
 import { lookUpTraveller } from './travellerLookup';
+import { ApiError } from '../http/apiError';
+import { type LockedTrip, withLockedTrip } from '../sync/lockedTrip';
+import type { StoredRow } from '../sync/storedRow';
 
 /** A trip that the caller is not in is answered like one that does not exist. */
 function requireMember(trip: LockedTrip, userId: string): StoredRow<'participants'> {

@@ -8,9 +8,9 @@ import {
 import { z } from 'zod';
 
 import type { ServerContext } from '../context';
-import type { Api } from '../http/types';
 import { addMember, removeMember } from './members';
 import { lookUpTraveller } from './travellerLookup';
+import type { Api } from '../http/types';
 
 export function registerSharingRoutes(api: Api, context: ServerContext): void {
   api.get(

@@ -1,11 +1,11 @@
 import { hasEqualContent, isRowOf, type RowData } from '@waypurse/core/wire/rows';
 import type { Entry, EntryResult } from '@waypurse/core/wire/sync';
 
-import { startMembership, TRIP_LIMIT_MESSAGE } from '../sharing/memberships';
 import { displaceRow } from './displacedRows';
 import { buildEntryContent, type PushContext } from './entryContent';
 import { EntryRejection } from './entryRejection';
 import { checkTripConstraints } from './tripConstraints';
+import { startMembership, TRIP_LIMIT_MESSAGE } from '../sharing/memberships';
 
 function authorizeEntry({ trip, userId }: PushContext, entry: Entry): void {
   if (trip.head.deleted) throw new EntryRejection('trip_deleted', 'the trip was deleted');

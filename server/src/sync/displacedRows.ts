@@ -1,9 +1,9 @@
 import { and, eq, inArray, type SQL } from 'drizzle-orm';
 
-import type { Database } from '../db/connection';
-import { displacedRows } from '../db/schema';
 import { type LockedTrip, withLockedTrip } from './lockedTrip';
 import type { StoredRow } from './storedRow';
+import type { Database } from '../db/connection';
+import { displacedRows } from '../db/schema';
 
 /** Keeps a copy that lost a race for its author. It travels with the trip's current version. */
 export async function displaceRow(trip: LockedTrip, row: StoredRow): Promise<void> {

@@ -4,9 +4,9 @@ import type { ParticipantContent } from '@waypurse/core/wire/participantRow';
 import type { TableName } from '@waypurse/core/wire/rows';
 import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
 
+import { STORED_ROW_COLUMNS, type StoredRow } from './storedRow';
 import { type Database, type Queryable, runTransaction } from '../db/connection';
 import { displacedRows, entryResults, memberships, tripRows, trips } from '../db/schema';
-import { STORED_ROW_COLUMNS, type StoredRow } from './storedRow';
 
 type TripHead = typeof trips.$inferSelect;
 

@@ -7,10 +7,10 @@ import { decodeExpense, encodeExpense } from '@waypurse/core/wire/expenseRow';
 import type { RateTable } from '@waypurse/core/wire/rates';
 import { and, eq, sql } from 'drizzle-orm';
 
+import { type LockedTrip, withLockedTrip } from './lockedTrip';
 import type { Database } from '../db/connection';
 import { IS_PENDING_EXPENSE, tripRows } from '../db/schema';
 import type { RateService } from '../rates/rateService';
-import { type LockedTrip, withLockedTrip } from './lockedTrip';
 
 /** Rate tables by the day of spending, which may be later than the day of publication. */
 export type RateTablesByDay = ReadonlyMap<Day, RateTable>;

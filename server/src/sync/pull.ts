@@ -2,11 +2,11 @@ import type { PullResponse, SyncRow } from '@waypurse/core/wire/sync';
 import { and, between, eq, gt, sql } from 'drizzle-orm';
 
 import type { ServerContext } from '../context';
-import { type Queryable, runTransaction } from '../db/connection';
-import { displacedRows, tripRows } from '../db/schema';
 import { type Cursor, decodeCursor, encodeCursor } from './cursor';
 import { createHeadsReader, type Heads, type HeadsReader, type MembershipHead } from './heads';
 import { STORED_ROW_COLUMNS } from './storedRow';
+import { type Queryable, runTransaction } from '../db/connection';
+import { displacedRows, tripRows } from '../db/schema';
 
 const MAX_PAGE_ROWS = 1000;
 const MAX_PAGE_BYTES = 1024 * 1024;

@@ -5,13 +5,13 @@ import { type Entry, type EntryResult, entrySchema, type PushRequest } from '@wa
 import { and, eq, inArray } from 'drizzle-orm';
 
 import type { ServerContext } from '../context';
-import { databaseEpoch, entryResults, tripRows } from '../db/schema';
-import { ApiError } from '../http/apiError';
 import { applyEntry } from './applyEntry';
 import { markResolved } from './displacedRows';
 import type { PushContext } from './entryContent';
 import { EntryRejection } from './entryRejection';
 import { withLockedTrip } from './lockedTrip';
+import { databaseEpoch, entryResults, tripRows } from '../db/schema';
+import { ApiError } from '../http/apiError';
 
 type ResultRecord = typeof entryResults.$inferSelect;
 

@@ -8,11 +8,11 @@ import {
 
 import { getBearerToken } from '../accounts/sessions';
 import type { ServerContext } from '../context';
-import type { Api } from '../http/types';
 import { resolveDisplacedRows } from './displacedRows';
 import { createHeadsReader } from './heads';
 import { pullChanges } from './pull';
 import { pushEntries } from './push';
+import type { Api } from '../http/types';
 
 /** The pull authenticates within its own query, so it is registered outside the authenticated scope. */
 export function registerPullRoute(api: Api, context: ServerContext): void {

@@ -2,9 +2,9 @@ import { LIMITS } from '@waypurse/core/limits';
 import { isRowOf, type RowData, type TableData } from '@waypurse/core/wire/rows';
 import { and, inArray, sql } from 'drizzle-orm';
 
-import { tripRows } from '../db/schema';
 import { EntryRejection } from './entryRejection';
 import type { LockedTrip } from './lockedTrip';
+import { tripRows } from '../db/schema';
 
 const ROW_LIMITS = {
   participants: { reason: 'participant_limit', maxCount: LIMITS.participantsPerTrip },
