@@ -1,6 +1,6 @@
 import * as isoCurrencies from 'dinero.js/currencies';
 
-import currencyNames from './currencyNames.json';
+import currencyNames from './currencyNames.json' with { type: 'json' };
 
 /** An ISO 4217 alphabetic code. */
 export type CurrencyCode = string;
