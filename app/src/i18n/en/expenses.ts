@@ -181,6 +181,7 @@ export const expenses = {
     pin: 'Pin: {{expense}}',
     cluster: '{{count}} expenses here',
     showAll: 'Show all pins',
+    unavailable: 'This version of Waypurse has no map. Your places are still saved and exported.',
     emptyTitle: 'No pins yet',
     emptyMessage: 'Tap Place when you add or edit an expense, and it appears here.',
     addLocated: 'Log one with a place',
