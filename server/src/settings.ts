@@ -7,14 +7,29 @@ function createUrlSchema(protocol: RegExp, example: string): z.ZodURL {
 const httpUrlSchema = createUrlSchema(/^https?$/, 'https://example.com').transform((url) =>
   url.replace(/\/+$/, ''),
 );
-const PORT_ERROR = 'must be an integer from 0 to 65535';
+
+const portSchema = z
+  .string()
+  .refine((text) => /^\d+$/.test(text) && Number(text) <= 65_535, 'must be an integer from 0 to 65535')
+  .transform(Number);
+
+const proxyAddressSchema = z
+  .union([z.enum(['loopback', 'linklocal', 'uniquelocal']), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])
+  .refine((address) => !address.endsWith('/0'));
+
+const proxyListSchema = z
+  .string()
+  .refine(
+    (list) => list.split(',').every((address) => proxyAddressSchema.safeParse(address.trim()).success),
+    'must list IP addresses, CIDR ranges other than /0, loopback, linklocal or uniquelocal, separated by commas',
+  );
 
 const settingsSchema = z.object({
   DATABASE_URL: z
     .string('is required')
     .regex(/^postgres(ql)?:\/\//, 'must be a URL such as postgres://user:password@host/waypurse'),
   HOST: z.string().min(1, 'must not be empty').default('127.0.0.1'),
-  PORT: z.coerce.number(PORT_ERROR).int(PORT_ERROR).min(0, PORT_ERROR).max(65_535, PORT_ERROR).default(3000),
+  PORT: portSchema.default(3000),
   PUBLIC_URL: httpUrlSchema,
   SMTP_URL: createUrlSchema(/^smtps?$/, 'smtps://user:password@mail.example.com'),
   MAIL_FROM: z.string('is required').regex(/\S@\S/, 'must contain an e-mail address'),
@@ -22,7 +37,7 @@ const settingsSchema = z.object({
   BDI_URL: z
     .union([z.literal(''), httpUrlSchema], 'must be an http(s) URL, or empty to leave the bank out')
     .default('https://tassidicambio.bancaditalia.it/terzevalute-wf-web/rest/v1.0'),
-  TRUST_PROXY: z.string().min(1, 'must list addresses or ranges').default('loopback,uniquelocal'),
+  TRUST_PROXY: proxyListSchema.default('loopback,uniquelocal'),
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'], 'must be debug, info, warn, error or silent')
     .default('info'),
