@@ -43,8 +43,12 @@ export class BackgroundTasks {
     return requestRun;
   }
 
+  async waitUntilIdle(): Promise<void> {
+    while (this.runningTasks.size > 0) await Promise.all(this.runningTasks);
+  }
+
   async stop(): Promise<void> {
     this.timers.forEach(clearInterval);
-    while (this.runningTasks.size > 0) await Promise.all(this.runningTasks);
+    await this.waitUntilIdle();
   }
 }

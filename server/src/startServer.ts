@@ -1,18 +1,16 @@
-import type { DestinationStream } from 'pino';
+import type { DestinationStream, Logger } from 'pino';
 
-import { deleteExpiredCodes } from './accounts/codes';
-import { deleteExpiredQuotaEvents } from './accounts/quotas';
 import { BackgroundTasks } from './backgroundTasks';
 import type { ServerContext } from './context';
-import { connectDatabase } from './db/connection';
+import { connectDatabase, type Database } from './db/connection';
 import { migrateDatabase } from './db/migrate';
 import { buildApi } from './http/buildApi';
+import { scheduleJobs } from './jobs';
 import { createLogger } from './logger';
 import type { Mailer } from './mail/mailer';
 import type { RateFeeds } from './rates/rateFeeds';
 import { RateService } from './rates/rateService';
 import type { Settings } from './settings';
-import { resolvePendingRates } from './sync/pendingRates';
 
 export interface ServerOptions {
   settings: Settings;
@@ -29,18 +27,27 @@ export interface RunningServer {
   close(): Promise<void>;
 }
 
-const MINUTE_MS = 60_000;
+/** Returns the message of the innermost cause, since drizzle wraps the error that explains a failure. */
+function describeRootCause(error: NodeJS.ErrnoException): string {
+  return error.cause instanceof Error ? describeRootCause(error.cause) : error.message || String(error.code);
+}
+
+async function openDatabase(databaseUrl: string, logger: Logger): Promise<Database> {
+  const database = connectDatabase(databaseUrl, logger);
+  await migrateDatabase(database).catch(async (error: Error) => {
+    await database.$client.end();
+    throw new Error(`Cannot open the database at DATABASE_URL: ${describeRootCause(error)}`, {
+      cause: error,
+    });
+  });
+  return database;
+}
 
 /** Migrates the database, starts the background jobs and listens. */
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
   const { settings, mailer, feeds, getNow = () => new Date() } = options;
   const logger = createLogger(settings.LOG_LEVEL, options.logDestination);
-  const database = connectDatabase(settings.DATABASE_URL, logger);
-  await migrateDatabase(database).catch((error: NodeJS.ErrnoException) => {
-    throw new Error(`Cannot open the database at DATABASE_URL: ${error.message || error.code}`, {
-      cause: error,
-    });
-  });
+  const database = await openDatabase(settings.DATABASE_URL, logger);
 
   const tasks = new BackgroundTasks(logger);
   const rates = new RateService({
@@ -49,27 +56,26 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     logger,
     tasks,
     getNow,
-    onTableStored: () => requestRateResolution(),
+    onTableStored: () => jobs.onTableStored(),
   });
-  const requestRateResolution = tasks.schedule('resolve pending rates', MINUTE_MS, () =>
-    resolvePendingRates(database, rates),
-  );
-  tasks.schedule("refresh today's rates", 5 * MINUTE_MS, () => rates.refreshToday());
-  tasks.schedule('delete expired records', 60 * MINUTE_MS, async () => {
-    await deleteExpiredCodes(database, getNow());
-    await deleteExpiredQuotaEvents(database, getNow());
-  });
+  const jobs = scheduleJobs({ database, rates, tasks, getNow });
 
+  const { requestRateResolution } = jobs;
   const context = { settings, database, logger, mailer, rates, tasks, getNow, requestRateResolution };
   const api = await buildApi(context);
-  const url = await api.listen({ host: settings.HOST, port: settings.PORT });
 
   async function shutDown(): Promise<void> {
+    logger.info('shutting down');
     await api.close();
     rates.abortDownloads();
     await tasks.stop();
     await database.$client.end();
   }
+
+  const url = await api.listen({ host: settings.HOST, port: settings.PORT }).catch(async (error: Error) => {
+    await shutDown();
+    throw new Error(`Cannot listen at HOST and PORT: ${describeRootCause(error)}`, { cause: error });
+  });
 
   let shutdown: Promise<void> | undefined;
   return { url, context, close: () => (shutdown ??= shutDown()) };

@@ -23,12 +23,16 @@ async function download(url: string, signal: AbortSignal): Promise<Response> {
 }
 
 /** Reads the banks' public files under their base addresses. An empty `bdiUrl` leaves that bank out. */
-export function createBankFeeds(ecbUrl: string, bdiUrl: string): RateFeeds {
+export function createBankFeeds(
+  ecbUrl: string,
+  bdiUrl: string,
+  { bdiRequestIntervalMs = BDI_REQUEST_INTERVAL_MS } = {},
+): RateFeeds {
   let nextBdiRequest: Promise<unknown> = Promise.resolve();
 
   async function fetchBdiRates(day: Day, signal: AbortSignal): Promise<PerEurRates> {
     const turn = nextBdiRequest;
-    nextBdiRequest = turn.then(() => (signal.aborted ? undefined : sleep(BDI_REQUEST_INTERVAL_MS)));
+    nextBdiRequest = turn.then(() => (signal.aborted ? undefined : sleep(bdiRequestIntervalMs)));
     await turn;
     const response = await download(
       `${bdiUrl}/dailyRates?referenceDate=${day}&currencyIsoCode=EUR&lang=en`,

@@ -47,9 +47,18 @@ export class RateService {
 
   /** Returns the stored table of each of `days` that has one. It never waits for a bank. */
   async findStoredTables(days: Day[]): Promise<Map<Day, RateTable>> {
+    const { database, feeds } = this.dependencies;
     const tables = new Map<Day, RateTable>();
-    for (const day of new Set(days)) {
-      const selection = await this.selectStoredTable(day);
+    if (days.length === 0) return tables;
+
+    const today = this.getToday();
+    const distinctDays = [...new Set(days)];
+    const storedDays = await readRateDays(
+      database,
+      distinctDays.flatMap((day) => listCandidateDays(day, today)),
+    );
+    for (const day of distinctDays) {
+      const selection = selectTable(day, today, storedDays, feeds.fetchBdiRates !== undefined);
       if (selection.status === 'found') tables.set(day, selection.table);
     }
     return tables;

@@ -1,6 +1,6 @@
 import { type Day, listDays } from '@waypurse/core/calendar';
 import { splitIntoChunks } from '@waypurse/core/collections';
-import { and, eq, inArray, isNull } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 
 import type { PublishedRates } from './rateFeeds';
 import { type Database, runTransaction } from '../db/connection';
@@ -11,7 +11,11 @@ export type StoredRateDay = typeof rateDays.$inferSelect;
 const DAYS_PER_INSERT = 500;
 
 export async function readRateDays(database: Database, days: Day[]): Promise<Map<Day, StoredRateDay>> {
-  const rows = await database.select().from(rateDays).where(inArray(rateDays.day, days));
+  // One array parameter, because `days` can exceed the 65,535 parameters of a statement.
+  const rows = await database
+    .select()
+    .from(rateDays)
+    .where(sql`${rateDays.day} = any(${sql.param(days)})`);
   return new Map(rows.map((row) => [row.day, row]));
 }
 

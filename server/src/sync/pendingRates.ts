@@ -34,7 +34,7 @@ async function resolveTripDay(trip: LockedTrip, spentOn: Day, table: RateTable):
   }
 }
 
-/** Resolves every pending expense whose table is available. Banks are awaited outside any lock. */
+/** Resolves every pending expense whose rate is in a stored table. It never waits for a bank. */
 export async function resolvePendingRates(database: Database, rates: RateService): Promise<void> {
   const pendingKeys = await database
     .selectDistinct({
@@ -45,13 +45,21 @@ export async function resolvePendingRates(database: Database, rates: RateService
     })
     .from(tripRows)
     .where(IS_PENDING_EXPENSE);
+  const keysByDay = groupBy(pendingKeys, (key) => key.spentOn);
 
-  for (const [spentOn, keys] of groupBy(pendingKeys, (key) => key.spentOn)) {
-    const lookup = await rates.getTable(spentOn);
-    if (lookup.status !== 'found') continue;
-    const resolvableKeys = keys.filter((key) => findReferenceRate(lookup.table, key));
+  for (const [spentOn, table] of await rates.findStoredTables([...keysByDay.keys()])) {
+    const resolvableKeys = (keysByDay.get(spentOn) ?? []).filter((key) => findReferenceRate(table, key));
     for (const tripId of new Set(resolvableKeys.map((key) => key.tripId))) {
-      await withLockedTrip(database, tripId, (trip) => resolveTripDay(trip, spentOn, lookup.table));
+      await withLockedTrip(database, tripId, (trip) => resolveTripDay(trip, spentOn, table));
     }
   }
+}
+
+/** Downloads the missing or partial table of every day that has a pending expense. */
+export async function downloadPendingTables(database: Database, rates: RateService): Promise<void> {
+  const pendingDays = await database
+    .selectDistinct({ spentOn: SPENT_ON })
+    .from(tripRows)
+    .where(IS_PENDING_EXPENSE);
+  for (const { spentOn } of pendingDays) await rates.getTable(spentOn);
 }
