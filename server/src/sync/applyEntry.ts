@@ -32,8 +32,6 @@ async function storeRow(
   data: RowData,
 ): Promise<EntryResult> {
   const row = { table: entry.table, row_id: entry.row_id, edit_id: entry.id, edited_by: userId, data };
-  await checkTripConstraints(trip, entry.row_id, row);
-
   if (trip.head.version === 0 && isRowOf(row, 'trips')) {
     const owner = { userId, participantId: row.data.owner_participant_id, role: 'owner' } as const;
     if (!(await startMembership(trip, owner, now)))
@@ -57,8 +55,9 @@ async function applyAuthorizedEntry(context: PushContext, entry: Entry): Promise
   // Clamping keeps a phone whose clock runs ahead from winning every later race.
   const stamp = new Date(Math.min(Date.parse(entry.payload.updated_at), now.getTime())).toISOString();
   const data = { ...content, updated_at: stamp, deleted: entry.op === 'delete' };
-  if (!stored || stored.edit_id === entry.base_edit_id) return storeRow(context, entry, data);
+  await checkTripConstraints(trip, entry.row_id, { table, data });
 
+  if (!stored || stored.edit_id === entry.base_edit_id) return storeRow(context, entry, data);
   if (hasEqualContent(table, stored.data, data)) return { id, status: 'ok', row: stored };
   if (stamp <= stored.data.updated_at) return { id, status: 'conflict', row: stored };
 
