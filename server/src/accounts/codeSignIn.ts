@@ -3,6 +3,7 @@ import type { RedeemMagicLinkRequest, RedeemResetRequest, Session } from '@waypu
 
 import type { ServerContext } from '../context';
 import { createInvalidCodeError, issueCode, redeemCode } from './codes';
+import { consumeQuota } from './quotas';
 import { generateToken } from './secrets';
 import { createSession, deleteUserSessions } from './sessions';
 import { findUserByEmail, updateUser, type UserRecord } from './users';
@@ -17,6 +18,7 @@ export async function requestSignInCode(
   purpose: SignInPurpose,
   email: string,
 ): Promise<string> {
+  await consumeQuota(context, 'mails', email);
   const requestId = generateToken();
   const code = await issueCode(context, { purpose, requestId }, email);
   const user = await findUserByEmail(context.database, email);

@@ -29,13 +29,12 @@ function hashCode({ requestId }: CodeRequest, code: string): string {
   return hashSecret(`${requestId}:${code}`);
 }
 
-/** Stores a new code for `request`, replacing any earlier one, and returns it. Counts as one mail to `email`. */
+/** Stores a new code for `request`, replacing any earlier one, and returns it. */
 export async function issueCode(
   context: ServerContext,
   request: CodeRequest,
   email: string,
 ): Promise<string> {
-  await consumeQuota(context, 'mails', email);
   const code = generateCode();
   const record = {
     requestHash: hashRequest(request),

@@ -19,8 +19,15 @@ export function toWireUser(user: UserRecord): User {
   };
 }
 
+/** The user was deleted while a request that names them was under way. */
+export class DeletedUserError extends ApiError {
+  constructor() {
+    super(401, 'unauthorized', 'the account was deleted');
+  }
+}
+
 function requireUser([user]: UserRecord[]): UserRecord {
-  if (!user) throw new ApiError(401, 'unauthorized', 'the account was deleted');
+  if (!user) throw new DeletedUserError();
   return user;
 }
 

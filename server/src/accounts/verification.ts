@@ -1,11 +1,13 @@
 import type { ServerContext } from '../context';
 import { issueCode, redeemCode } from './codes';
+import { consumeQuota } from './quotas';
 import { updateUser, type UserRecord } from './users';
 import { ApiError } from '../http/apiError';
 import { buildCodeMail } from '../mail/codeMail';
 
 export async function sendVerificationMail(context: ServerContext, user: UserRecord): Promise<void> {
   if (user.emailVerified) return;
+  const refundQuota = await consumeQuota(context, 'mails', user.email);
   const code = await issueCode(context, { purpose: 'verify', requestId: user.id }, user.email);
   try {
     await context.mailer.sendMail(
@@ -13,6 +15,7 @@ export async function sendVerificationMail(context: ServerContext, user: UserRec
     );
   } catch (error) {
     context.logger.error({ err: error }, 'SMTP delivery failed');
+    await refundQuota();
     throw new ApiError(503, 'mail_unavailable', 'the mail server did not accept the message');
   }
 }

@@ -10,7 +10,10 @@ function transferOwnership(trip: LockedTrip, successorUserId: string, now: Date)
   if (!tripRow || !successor) throw new Error(`trip ${trip.id} has no row for its member ${successorUserId}`);
   trip.putParticipant(successor.row_id, { ...successor.data, role: 'owner' }, now);
   // The edit id stays, so that a queued edit of the trip does not count as a race.
-  trip.putRow({ ...tripRow, data: { ...tripRow.data, owner_id: successorUserId } });
+  trip.putRow({
+    ...tripRow,
+    data: { ...tripRow.data, owner_id: successorUserId, owner_participant_id: successor.row_id },
+  });
 }
 
 /**

@@ -6,7 +6,8 @@ import type { AddMemberRequest, MemberResponse } from '@waypurse/core/wire/shari
 import type { ServerContext } from '../context';
 import { leaveTrip } from './departures';
 import { PARTICIPANT_LIMIT_MESSAGE, startMembership, TRIP_LIMIT_MESSAGE } from './memberships';
-import { lookUpTraveller } from './travellerLookup';
+import { createUnknownTravellerError, lookUpTraveller } from './travellerLookup';
+import { DeletedUserError } from '../accounts/users';
 import { ApiError } from '../http/apiError';
 import { type LockedTrip, withLockedTrip } from '../sync/lockedTrip';
 import type { StoredRow } from '../sync/storedRow';
@@ -52,7 +53,10 @@ export async function addMember(
       trip,
       { userId: traveller.id, participantId, role: 'member' },
       context.getNow(),
-    );
+    ).catch((error: unknown) => {
+      // The deleted user is the traveller, and a 401 would sign the caller out.
+      throw error instanceof DeletedUserError ? createUnknownTravellerError() : error;
+    });
     if (!hasJoined) throw new ApiError(409, 'trip_limit', TRIP_LIMIT_MESSAGE);
     return {
       id: participantId,

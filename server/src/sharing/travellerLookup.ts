@@ -7,6 +7,10 @@ import type { ServerContext } from '../context';
 import { users } from '../db/schema';
 import { ApiError } from '../http/apiError';
 
+export function createUnknownTravellerError(): ApiError {
+  return new ApiError(404, 'traveller_not_found', 'No traveller with this ID');
+}
+
 /** Finds the verified user with a typed personal ID, on behalf of a verified caller. */
 export async function lookUpTraveller(
   context: ServerContext,
@@ -22,7 +26,7 @@ export async function lookUpTraveller(
   const [traveller] = shareId
     ? await context.database.select().from(users).where(eq(users.shareId, shareId))
     : [];
-  if (!traveller) throw new ApiError(404, 'traveller_not_found', 'No traveller with this ID');
+  if (!traveller) throw createUnknownTravellerError();
   await refundQuota();
 
   if (!traveller.emailVerified)
