@@ -43,6 +43,12 @@ async function logResponse(request: FastifyRequest, reply: FastifyReply): Promis
   );
 }
 
+/** HTTP clients such as axios declare a content type on a POST without a body, which Fastify would refuse. */
+async function ignoreEmptyBody({ raw: { headers } }: FastifyRequest): Promise<void> {
+  const hasBody = 'transfer-encoding' in headers || Number(headers['content-length']) > 0;
+  if (!hasBody) delete headers['content-type'];
+}
+
 /** Ends keep-alive connections after their last reply, which would otherwise hold up shutdown. */
 function closeConnectionsOnShutdown(api: Api): void {
   let isClosing = false;
@@ -69,6 +75,7 @@ export async function buildApi(context: ServerContext): Promise<Api> {
   api.setNotFoundHandler(() => {
     throw new ApiError(404, 'not_found', 'no route matches the method and path');
   });
+  api.addHook('onRequest', ignoreEmptyBody);
   api.addHook('onResponse', logResponse);
   closeConnectionsOnShutdown(api);
 
