@@ -32,9 +32,14 @@ export function countDecimals(decimal: DecimalString): number {
   return (decimal.split('.')[1] ?? '').replace(/0+$/, '').length;
 }
 
+/** Returns `dividend ÷ divisor` for non-negative integers, rounded half up. */
+export function divideHalfUp(dividend: bigint, divisor: bigint): number {
+  return Number((2n * dividend + divisor) / (2n * divisor));
+}
+
 /** Returns `amount × multiplier ÷ divisor` for non-negative integers, rounded half up once. */
 export function multiplyAndDivide(amount: MinorUnits, multiplier: number, divisor: number): MinorUnits {
-  return Number((2n * BigInt(amount) * BigInt(multiplier) + BigInt(divisor)) / (2n * BigInt(divisor)));
+  return divideHalfUp(BigInt(amount) * BigInt(multiplier), BigInt(divisor));
 }
 
 /** Divides `amount` into parts that sum to it exactly. Earlier parts take the remainder. */

@@ -1,11 +1,16 @@
-import Big from 'big.js';
-
 import { LIMITS } from '../limits';
 import { createFailure, createSuccess, type Result } from '../result';
-import { countDecimals, type MinorUnits } from './amount';
+import { normalizePriceNotation } from './affixes';
+import { countDecimals, type DecimalString, divideHalfUp, type MinorUnits } from './amount';
 import { type CurrencyCode, getCurrency } from './currencies';
 import { normalizeNumerals } from './digits';
-import { type DecimalMark, MAX_NUMBER_INPUT_LENGTH, type NumberError, parseNumber } from './numberParser';
+import {
+  type DecimalMark,
+  hasLeadingMinus,
+  MAX_NUMBER_INPUT_LENGTH,
+  type NumberError,
+  parseNumber,
+} from './numberParser';
 
 export type Operator = '+' | '−' | '×' | '÷';
 
@@ -30,6 +35,17 @@ const OPERATOR_ALIASES: Record<string, Operator> = {
   '÷': '÷',
 };
 
+/** A pasted date, which would otherwise be evaluated as two subtractions or divisions. */
+const DATE_PATTERN = /^(?:(?:19|20)\d\d([-/])[01]?\d\1[0-3]?\d|[0-3]?\d([-/])[0-3]?\d\2(?:19|20)\d\d)$/;
+
+/** An exact rational number. `denominator` is positive. */
+interface Fraction {
+  numerator: bigint;
+  denominator: bigint;
+}
+
+const ZERO: Fraction = { numerator: 0n, denominator: 1n };
+
 interface Step {
   operator: Operator;
   operand: string;
@@ -41,9 +57,8 @@ export function isMultiplicative(operator: string | undefined): boolean {
 
 /** Splits text into steps. A trailing operator, as typed on the way to the next operand, is dropped. */
 function splitIntoSteps(text: string): Step[] {
-  const [firstOperand = '', ...tokens] = normalizeNumerals(text)
-    .replace(/(\d\s*)x(?![a-z])/gi, '$1×')
-    .replace(/\bS\//, '')
+  const [firstOperand = '', ...tokens] = normalizePriceNotation(normalizeNumerals(text))
+    .replace(/(^|[^a-z])x(?![a-z])/gi, '$1×')
     .replace(/[\s+\-*×/÷]+$/, '')
     .split(/([+\-*×/÷])/);
   const steps: Step[] = [{ operator: '+', operand: firstOperand }];
@@ -53,6 +68,22 @@ function splitIntoSteps(text: string): Step[] {
   return steps;
 }
 
+function toFraction(decimal: DecimalString): Fraction {
+  const [integer, fraction = ''] = decimal.split('.');
+  return { numerator: BigInt(integer + fraction), denominator: BigInt(10 ** fraction.length) };
+}
+
+function addFractions(left: Fraction, right: Fraction): Fraction {
+  return {
+    numerator: left.numerator * right.denominator + right.numerator * left.denominator,
+    denominator: left.denominator * right.denominator,
+  };
+}
+
+function multiplyFractions(left: Fraction, right: Fraction): Fraction {
+  return { numerator: left.numerator * right.numerator, denominator: left.denominator * right.denominator };
+}
+
 /** Evaluates the amount field with the usual precedence and rounds half up once, at the end. */
 export function evaluateAmount(
   input: AmountInput,
@@ -60,15 +91,16 @@ export function evaluateAmount(
   decimalMark: DecimalMark,
 ): Result<MinorUnits, ExpressionError> {
   if (input.text.length > MAX_NUMBER_INPUT_LENGTH) return createFailure('number_too_large');
-  if (/^\D*-\D*\d/.test(normalizeNumerals(input.text))) return createFailure('number_negative');
+  if (hasLeadingMinus(input.text)) return createFailure('number_negative');
+  if (DATE_PATTERN.test(input.text.trim())) return createFailure('number_malformed');
 
   const { decimals } = getCurrency(currency);
   const typedDecimals = getCurrency(input.typedCurrency).decimals;
   // Two decimals are always parsed, so that 12.50 typed in yen becomes valid on changing to euros.
   const termDecimals = Math.max(typedDecimals, 2);
   const steps = splitIntoSteps(input.text);
-  let total = new Big(0);
-  let term = new Big(0);
+  let total = ZERO;
+  let term = ZERO;
 
   for (const { operator, operand } of steps) {
     const isFactor = isMultiplicative(operator);
@@ -77,23 +109,21 @@ export function evaluateAmount(
       return parsed.error === 'number_empty' && steps.length > 1 ? createFailure('number_malformed') : parsed;
     }
     if (!isFactor && countDecimals(parsed.value) > decimals) return createFailure('number_too_precise');
-    const value = new Big(parsed.value);
-    if (operator === '÷' && value.eq(0)) return createFailure('division_by_zero');
+    const { numerator, denominator } = toFraction(parsed.value);
 
-    if (isFactor) {
-      term = operator === '×' ? term.times(value) : term.div(value);
+    if (operator === '×') {
+      term = multiplyFractions(term, { numerator, denominator });
+    } else if (operator === '÷') {
+      if (numerator === 0n) return createFailure('division_by_zero');
+      term = multiplyFractions(term, { numerator: denominator, denominator: numerator });
     } else {
-      total = total.plus(term);
-      term = operator === '+' ? value : value.neg();
+      total = addFractions(total, term);
+      term = { numerator: operator === '+' ? numerator : -numerator, denominator };
     }
   }
 
-  // Division keeps 20 decimals. Dropping the last ones lets 0.01 ÷ 3 × 1.5 round as the exact 0.005 does.
-  const result = total.plus(term).round(12);
-  if (result.lt(0)) return createFailure('number_negative');
-  const amount = result
-    .times(10 ** decimals)
-    .round(0, Big.roundHalfUp)
-    .abs();
-  return amount.lt(LIMITS.minorUnits) ? createSuccess(amount.toNumber()) : createFailure('number_too_large');
+  const { numerator, denominator } = addFractions(total, term);
+  if (numerator < 0n) return createFailure('number_negative');
+  const amount = divideHalfUp(numerator * BigInt(10 ** decimals), denominator);
+  return amount < LIMITS.minorUnits ? createSuccess(amount) : createFailure('number_too_large');
 }

@@ -1,11 +1,17 @@
 import { type CurrencyCode, getCurrency } from './currencies';
 import { type AmountInput, FACTOR_DECIMALS, isMultiplicative, type Operator } from './expression';
 import type { NumberFormatter } from './numberFormatter';
-import { MAX_NUMBER_INPUT_LENGTH, type NumberDigits, parseDigits } from './numberParser';
+import { type DecimalMark, MAX_NUMBER_INPUT_LENGTH, type NumberDigits, parseDigits } from './numberParser';
 
 type DigitKey = '0' | '1' | '2' | '3' | '4' | '5' | '6' | '7' | '8' | '9' | '000';
 
 export type KeypadKey = DigitKey | Operator | 'decimal' | 'backspace';
+
+interface Operand {
+  /** The operator before the number. Empty for the first operand. */
+  operator: string;
+  digits: NumberDigits;
+}
 
 const MAX_INTEGER_DIGITS = 12;
 const NO_DIGITS: NumberDigits = { integer: '', fraction: null };
@@ -34,37 +40,65 @@ function formatDigits({ integer, fraction }: NumberDigits, formatter: NumberForm
   return fraction === null ? grouped : grouped + formatter.formatFraction(fraction);
 }
 
-/** Returns the amount field after one key press. The last operand is regrouped in the device's notation. */
+function getOperandDecimals(operator: string, currency: CurrencyCode): number {
+  return isMultiplicative(operator) ? FACTOR_DECIMALS : getCurrency(currency).decimals;
+}
+
+/** Splits the field at the keypad's operators. Returns null when pasted text has an operand that it cannot edit. */
+function parseOperands({ text, typedCurrency }: AmountInput, decimalMark: DecimalMark): Operand[] | null {
+  const operands: Operand[] = [];
+  for (const part of text.split(/(?=[+−×÷])/)) {
+    const operator = /^[+−×÷]/.exec(part)?.[0] ?? '';
+    const number = part.slice(operator.length).trim();
+    const decimals = getOperandDecimals(operator, typedCurrency);
+    const digits = number === '' ? NO_DIGITS : parseDigits(number, { decimals, decimalMark });
+    if (!digits || digits.integer.length > MAX_INTEGER_DIGITS) return null;
+    operands.push({ operator, digits });
+  }
+  return operands;
+}
+
+/** Returns the operands that replace the last one. */
+function editOperand(operand: Operand, key: KeypadKey, currency: CurrencyCode): Operand[] {
+  const { operator, digits } = operand;
+  const isEmpty = digits.integer === '';
+  if (isOperator(key)) {
+    const nextOperand = { operator: key, digits: NO_DIGITS };
+    if (!isEmpty) return [operand, nextOperand];
+    return operator === '' ? [] : [nextOperand];
+  }
+  if (key === 'backspace') return isEmpty ? [] : [{ operator, digits: deleteLastDigit(digits) }];
+  if (key === 'decimal') {
+    return [{ operator, digits: { integer: digits.integer || '0', fraction: digits.fraction ?? '' } }];
+  }
+  return [{ operator, digits: appendDigits(digits, key, getOperandDecimals(operator, currency)) }];
+}
+
+function editAsPlainText(text: string, key: KeypadKey, decimalMark: DecimalMark): string {
+  if (key === 'backspace') return [...text].slice(0, -1).join('');
+  return text + (key === 'decimal' ? decimalMark : key);
+}
+
+/** Returns the amount field after one key press, with every operand in the device's notation. */
 export function applyKey(
   input: AmountInput,
   key: KeypadKey,
   currency: CurrencyCode,
   formatter: NumberFormatter,
 ): AmountInput {
-  const [, head = '', operator, operand = ''] = /^(.*([+−×÷]))?(.*)$/s.exec(input.text) ?? [];
   if (key !== 'backspace' && input.text.length >= MAX_NUMBER_INPUT_LENGTH) return input;
+  const operands = parseOperands(input, formatter.decimalMark);
+  const lastOperand = operands?.at(-1);
+  if (!operands || !lastOperand)
+    return { ...input, text: editAsPlainText(input.text, key, formatter.decimalMark) };
 
-  if (isOperator(key)) {
-    if (input.text === '') return input;
-    return { ...input, text: (operand === '' ? head.slice(0, -1) : input.text) + key };
-  }
-
-  const getDecimals = (code: CurrencyCode): number =>
-    isMultiplicative(operator) ? FACTOR_DECIMALS : getCurrency(code).decimals;
-  const syntax = { decimals: getDecimals(input.typedCurrency), decimalMark: formatter.decimalMark };
-  const parsedDigits = parseDigits(operand, syntax);
-  if (key === 'backspace' && !parsedDigits) return { ...input, text: input.text.slice(0, -1) };
-  if (operand.trim() !== '' && !parsedDigits) {
-    return { ...input, text: input.text + (key === 'decimal' ? formatter.decimalMark : key) };
-  }
-
-  const digits = parsedDigits ?? NO_DIGITS;
-  let nextDigits: NumberDigits;
-  if (key === 'backspace') nextDigits = deleteLastDigit(digits);
-  else if (key !== 'decimal') nextDigits = appendDigits(digits, key, getDecimals(currency));
-  else nextDigits = digits.fraction === null ? { integer: digits.integer || '0', fraction: '' } : digits;
-
-  return nextDigits === digits
-    ? input
-    : { text: head + formatDigits(nextDigits, formatter), typedCurrency: currency };
+  const edited = [...operands.slice(0, -1), ...editOperand(lastOperand, key, currency)];
+  // While a dinar amount such as "1.250" remains, reading the text in another currency would make it 1,250.
+  const hasExcessDecimals = edited.some(
+    ({ operator, digits }) => (digits.fraction?.length ?? 0) > getOperandDecimals(operator, currency),
+  );
+  return {
+    text: edited.map(({ operator, digits }) => operator + formatDigits(digits, formatter)).join(''),
+    typedCurrency: hasExcessDecimals ? input.typedCurrency : currency,
+  };
 }

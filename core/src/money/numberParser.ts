@@ -1,7 +1,8 @@
 import { LIMITS } from '../limits';
 import { createFailure, createSuccess, type Result } from '../result';
+import { normalizePriceNotation, stripAffixes } from './affixes';
 import { countDecimals, type DecimalString, type MinorUnits, scaleDecimal } from './amount';
-import { CURRENCIES, type CurrencyCode, getCurrency } from './currencies';
+import { type CurrencyCode, getCurrency } from './currencies';
 import { normalizeNumerals } from './digits';
 
 export type DecimalMark = '.' | ',';
@@ -21,32 +22,6 @@ export const MAX_NUMBER_INPUT_LENGTH = 100;
 /** Thousands grouping, or Indian lakh grouping, with one separator used throughout. */
 const GROUPED_INTEGER = /^[1-9]\d{0,2}([.,' ])(?:(?:\d{3}\1)*|(?:\d{2}\1)+)\d{3}$/;
 
-function normalizeAffix(affix: string): string {
-  return affix.normalize('NFKC').replace(/[\s.]/g, '').toLowerCase();
-}
-
-const CURRENCY_AFFIXES = new Set(
-  [
-    ...CURRENCIES.flatMap(({ code, symbol, localSymbol }) => [code, symbol, localSymbol]),
-    ...['', 'US$', 'S$', 'S/', 'Fr', 'TL', 'RMB', 'euro', 'euros', 'yen', 'baht', 'đ', '円', '元', '원', '%'],
-  ].map(normalizeAffix),
-);
-
-/** Removes a currency symbol or code from either end. Returns null when the affix is anything else. */
-function stripAffixes(text: string): string | null {
-  const withoutDashFraction = text.replace(/(\d)[.,/]-+(?!\d)/, '$1');
-  const withLeadingZero = withoutDashFraction.replace(
-    /^((?:\D*[^\da-z])?)([.,]\d)/i,
-    (_, prefix, fraction) => `${prefix}0${fraction}`,
-  );
-  const match = /^(\D*)(\d(?:.*\d)?[.,]?)(\D*)$/.exec(withLeadingZero);
-  if (!match) return null;
-  const [, prefix = '', number = '', suffix = ''] = match;
-  // "K" is also a currency sign, but "5k" means 5,000 and must not parse as 5.
-  if (normalizeAffix(suffix) === 'k') return null;
-  return [prefix, suffix].every((affix) => CURRENCY_AFFIXES.has(normalizeAffix(affix))) ? number : null;
-}
-
 function parseInteger(text: string): string | null {
   if (/^\d+$/.test(text)) return text.replace(/^0+(?=\d)/, '');
   return GROUPED_INTEGER.test(text) ? text.replace(/\D/g, '') : null;
@@ -60,11 +35,13 @@ export interface NumberDigits {
 
 /** Splits typed text into integer and fraction digits, or returns null when it is not a number. */
 export function parseDigits(text: string, syntax: NumberSyntax): NumberDigits | null {
-  const number = stripAffixes(normalizeNumerals(text).replace(/\s+/g, ' ').trim());
+  const number = stripAffixes(normalizePriceNotation(normalizeNumerals(text).replace(/\s+/g, ' ')));
   if (number === null) return null;
 
   const [, beforeMark = '', mark = '', afterMark = ''] = /^(.*)([.,])(\d*)$/.exec(number) ?? [];
-  const canBeDecimalMark = mark !== '' && !beforeMark.includes(mark);
+  // "2,4000" is "2,400" with a digit added, not 2.40.
+  const isOverlongGroup = mark !== syntax.decimalMark && afterMark.length > Math.max(syntax.decimals, 3);
+  const canBeDecimalMark = mark !== '' && !beforeMark.includes(mark) && !isOverlongGroup;
   const prefersFraction = canBeDecimalMark && syntax.decimals >= 3 && mark === syntax.decimalMark;
 
   const wholeNumber = parseInteger(number);
@@ -74,11 +51,15 @@ export function parseDigits(text: string, syntax: NumberSyntax): NumberDigits | 
   return integer === null ? null : { integer, fraction: afterMark };
 }
 
+export function hasLeadingMinus(text: string): boolean {
+  return /^\D*-\D*\d/.test(normalizeNumerals(text));
+}
+
 /** Parses a typed or pasted non-negative number in any regional notation. */
 export function parseNumber(text: string, syntax: NumberSyntax): Result<DecimalString, NumberError> {
   if (text.length > MAX_NUMBER_INPUT_LENGTH) return createFailure('number_too_large');
   if (text.trim() === '') return createFailure('number_empty');
-  if (/^\D*-\D*\d/.test(normalizeNumerals(text))) return createFailure('number_negative');
+  if (hasLeadingMinus(text)) return createFailure('number_negative');
 
   const digits = parseDigits(text, syntax);
   if (!digits) return createFailure('number_malformed');
