@@ -19,6 +19,11 @@ export function normalizeForSearch(text: string): string {
     .replace(/[ßæœøđłıς]/g, (letter) => BASE_LETTERS[letter] ?? letter);
 }
 
+/** Removes NULs and unpaired surrogates, which PostgreSQL cannot store. Truncating an emoji leaves the latter. */
+export function removeUnstorableCharacters(text: string): string {
+  return text.replace(/([\ud800-\udbff][\udc00-\udfff])|[\0\ud800-\udfff]/g, '$1');
+}
+
 /** Orders by code unit. Unlike `localeCompare`, it gives the same order on every device. */
 export function compareStrings(left: string, right: string): number {
   if (left === right) return 0;

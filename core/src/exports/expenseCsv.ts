@@ -32,17 +32,18 @@ export interface CsvLabels {
 
 const BYTE_ORDER_MARK = '\ufeff';
 
-/** Papa Parse's own pattern misses a formula that spans lines. */
-const FORMULA_START = /^[=+\-@\t\r]/;
+/** Papa Parse's own pattern misses a formula that spans lines, and the full-width forms of the signs. */
+const FORMULA_START = /^[=+\-@\t\r＝＋－＠]/;
 
 /** Numbers namesakes, so that each payer and share column identifies one participant. */
 function getDistinctNames(participants: readonly Participant[]): Map<string, string> {
   const names = new Map<string, string>();
-  const occurrences = new Map<string, number>();
+  const usedNames = new Set<string>();
   for (const { id, name } of participants) {
-    const occurrence = (occurrences.get(name) ?? 0) + 1;
-    occurrences.set(name, occurrence);
-    names.set(id, occurrence === 1 ? name : `${name} (${occurrence})`);
+    let distinctName = name;
+    for (let suffix = 2; usedNames.has(distinctName); suffix += 1) distinctName = `${name} (${suffix})`;
+    usedNames.add(distinctName);
+    names.set(id, distinctName);
   }
   return names;
 }

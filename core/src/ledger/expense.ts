@@ -1,6 +1,7 @@
 import { sumBy } from '../collections';
 import { countRequiredParts, divideEvenly, type MinorUnits } from '../money/amount';
-import { convertToHome } from '../rates/conversion';
+import { convertToHome, deriveRate, isValidManualRate } from '../rates/conversion';
+import type { ExpenseRate } from '../rates/expenseRate';
 import { computeShares, type Split } from '../splits/shares';
 import { compareStrings } from '../text';
 import type { Expense, ExpenseFields, ExpenseIdentity } from './types';
@@ -41,12 +42,27 @@ function divideSplit(split: Split, partCount: number, partIndex: number): Split 
   return { mode: 'amount', parts };
 }
 
+/** Gives each part of a card payment the rate of its part of the charge, so that the parts sum to the charge. */
+function divideRate(
+  expense: ExpenseFields,
+  partAmount: MinorUnits,
+  partCount: number,
+  partIndex: number,
+): ExpenseRate {
+  const { amountLocal, rate } = expense;
+  if (partCount === 1 || rate.origin !== 'card' || rate.value === null) return rate;
+  const partCharge = divideEvenly(convertToHome(amountLocal, rate.value, expense), partCount)[partIndex];
+  const value = partCharge ? deriveRate(partAmount, partCharge, expense) : rate.value;
+  return isValidManualRate(value) ? { ...rate, value } : rate;
+}
+
 /** Divides an expense above the amount limit into equal parts. The first part keeps the line items. */
 export function divideExpense(expense: ExpenseFields): ExpenseFields[] {
   const partCount = countRequiredParts(expense.amountLocal, expense.currency);
   return divideEvenly(expense.amountLocal, partCount).map((amountLocal, partIndex) => ({
     ...expense,
     amountLocal,
+    rate: divideRate(expense, amountLocal, partCount, partIndex),
     split: divideSplit(expense.split, partCount, partIndex),
     lineItems: partIndex === 0 ? expense.lineItems : [],
   }));

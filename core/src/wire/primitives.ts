@@ -4,9 +4,7 @@ import { isBuiltInCategory } from '../ledger/categories';
 import { LIMITS } from '../limits';
 import { countDecimals, type DecimalString, toMinorUnits } from '../money/amount';
 import { type CurrencyCode, getCurrency, isCurrencyCode } from '../money/currencies';
-
-/** A NUL or an unpaired surrogate, neither of which PostgreSQL stores in text or jsonb. */
-const UNSTORABLE_CHARACTER = /[\0\p{Surrogate}]/u;
+import { removeUnstorableCharacters } from '../text';
 
 export const EARLIEST_DAY = '1970-01-01';
 export const LATEST_DAY = '2199-12-31';
@@ -23,7 +21,8 @@ export const daySchema = z.iso
 /** An ISO 8601 instant, normalized to UTC with milliseconds so that instants sort as strings. */
 export const instantSchema = z.iso
   .datetime({ offset: true, abort: true })
-  .overwrite((instant) => new Date(instant).toISOString());
+  .overwrite((instant) => new Date(instant).toISOString())
+  .refine((instant) => /^\d{4}-/.test(instant), 'must have a four-digit year in UTC');
 
 export const currencySchema = z
   .string()
@@ -51,7 +50,10 @@ export function createTextSchema(maxLength: number): z.ZodString {
     .string()
     .trim()
     .max(maxLength, `must have at most ${maxLength} characters`)
-    .refine((text) => !UNSTORABLE_CHARACTER.test(text), 'must not contain NUL or unpaired surrogates');
+    .refine(
+      (text) => removeUnstorableCharacters(text) === text,
+      'must not contain NUL or unpaired surrogates',
+    );
 }
 
 export const nameSchema = createTextSchema(LIMITS.nameLength).min(1, 'must not be empty');
