@@ -23,7 +23,8 @@ import {
   type RateKey,
 } from '@waypurse/core/rates/expenseRate';
 import { createFailure, type Result } from '@waypurse/core/result';
-import { createEqualSplit, isSplitComplete } from '@waypurse/core/splits/shares';
+import { createEqualSplit, isSplitComplete, type Split } from '@waypurse/core/splits/shares';
+import { removeUnstorableCharacters } from '@waypurse/core/text';
 import { z } from 'zod';
 
 import { type Ledger, listCurrentParticipantIds } from './ledger';
@@ -136,7 +137,16 @@ export function createDraftFromExpense(
   };
 }
 
-/** Starts a new expense for `today` with the amount, merchant, category and split of an earlier one. */
+/** Removes everyone but `participantIds` from an equal split. A custom one that names others becomes equal. */
+function restrictSplit(split: Split, participantIds: readonly string[]): Split {
+  const remainingIds = split.parts
+    .map((part) => part.participantId)
+    .filter((id) => participantIds.includes(id));
+  if (remainingIds.length === split.parts.length) return split;
+  return createEqualSplit(remainingIds.length > 0 ? remainingIds : participantIds);
+}
+
+/** Starts a new expense for `today` from an earlier one, without the people who have since left the trip. */
 export function createRepeatDraft(
   ledger: Ledger,
   expense: ExpenseFields & { id: string },
@@ -144,13 +154,33 @@ export function createRepeatDraft(
   formatter: NumberFormatter,
 ): ExpenseDraft {
   const draft = { ...createDraftFromExpense(ledger, expense, formatter), spentOn: today };
+  const participantIds = listCurrentParticipantIds(ledger);
   return {
     ...draft,
+    payerId: participantIds.includes(draft.payerId) ? draft.payerId : ledger.selfId,
+    split: restrictSplit(draft.split, participantIds),
     rate: createRateForNewExpense(draft, draft.cashRates),
     pacing: { kind: 'daily' },
     note: '',
     lineItems: [],
     receipt: null,
+  };
+}
+
+/** Keeps the figures of line items and split amounts under another currency, rounded to its decimals. */
+function rescaleAmounts(
+  draft: ExpenseDraft,
+  currency: CurrencyCode,
+): Pick<ExpenseDraft, 'lineItems' | 'split'> {
+  const { lineItems, split } = draft;
+  const rescale = (amount: MinorUnits): MinorUnits =>
+    toMinorUnits(toDecimalString(amount, draft.currency), currency);
+  return {
+    lineItems: lineItems.map((item) => ({ ...item, amount: rescale(item.amount) })),
+    split:
+      split.mode === 'amount'
+        ? { ...split, parts: split.parts.map((part) => ({ ...part, weight: rescale(part.weight) })) }
+        : split,
   };
 }
 
@@ -167,10 +197,7 @@ export function changeRateKey(
     rate: original
       ? preserveFrozenRate(original, { ...changed, rate: createInitialRate(changed) })
       : createRateForNewExpense(changed, draft.cashRates),
-    lineItems: draft.lineItems.map(({ label, amount }) => ({
-      label,
-      amount: toMinorUnits(toDecimalString(amount, draft.currency), changed.currency),
-    })),
+    ...rescaleAmounts(draft, changed.currency),
   };
 }
 
@@ -206,8 +233,8 @@ export function createDraftSchema(decimalMark: DecimalMark): z.ZodType<ExpenseFi
       ...fields,
       amountLocal: amountLocal.value,
       category: draft.category ?? 'other',
-      merchant: draft.merchant.trim() || null,
-      note: draft.note.trim() || null,
+      merchant: removeUnstorableCharacters(draft.merchant).trim() || null,
+      note: removeUnstorableCharacters(draft.note).trim() || null,
     };
     if (!isSplitComplete(expense))
       context.addIssue({ code: 'custom', path: ['split'], message: 'split_incomplete' });

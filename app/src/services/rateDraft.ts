@@ -6,6 +6,7 @@ import {
   convertToHome,
   type CurrencyPair,
   deriveRate,
+  invertRate,
   isValidManualRate,
   quoteRate,
 } from '@waypurse/core/rates/conversion';
@@ -20,6 +21,8 @@ export interface RateDraft {
   /** Whether `typedRate` is local units per home unit, as in "1 EUR = 36.5 THB". */
   isPerHomeUnit: boolean;
   typedRate: string;
+  /** The rate that `typedRate` was filled from. Its inverse is shown rounded, so it is reused until the text changes. */
+  prefilledRate: DecimalString | null;
   cashReceived: string;
   cashPaid: string;
   cardCharge: string;
@@ -47,11 +50,12 @@ export function toTypedRate(
   rate: DecimalString,
   pair: CurrencyPair,
   formatter: NumberFormatter,
-): Pick<RateDraft, 'isPerHomeUnit' | 'typedRate'> {
+): Pick<RateDraft, 'isPerHomeUnit' | 'typedRate' | 'prefilledRate'> {
   const quote = quoteRate(rate, pair);
   return {
     isPerHomeUnit: quote.unitCurrency === pair.homeCurrency,
-    typedRate: formatter.formatNumber(Number(quote.value), 0, 8),
+    typedRate: formatter.formatEditableNumber(quote.value),
+    prefilledRate: rate,
   };
 }
 
@@ -66,6 +70,7 @@ export function createRateDraft(
     method: isUnsupported ? 'typed' : 'reference',
     isPerHomeUnit: Number(value) < 1,
     typedRate: '',
+    prefilledRate: null,
     cashReceived: '',
     cashPaid: '',
     cardCharge: '',
@@ -76,7 +81,10 @@ export function createRateDraft(
     return {
       ...emptyDraft,
       method: 'card',
-      cardCharge: formatter.formatAmount(convertToHome(amountLocal, value, expense), expense.homeCurrency),
+      cardCharge: formatter.formatEditableAmount(
+        convertToHome(amountLocal, value, expense),
+        expense.homeCurrency,
+      ),
     };
   }
   return {
@@ -95,10 +103,12 @@ function parseTypedRate(draft: RateDraft, decimalMark: DecimalMark): Result<Deci
       code: typed.error === 'number_empty' ? 'rate_required' : typed.error,
     });
   if (Number(typed.value) === 0) return createFailure({ field: 'typedRate', code: 'rate_out_of_range' });
-  return checkRange(
-    draft.isPerHomeUnit ? computeRate(1, typed.value) : computeRate(typed.value, 1),
-    'typedRate',
-  );
+
+  const { isPerHomeUnit, prefilledRate } = draft;
+  if (prefilledRate !== null && typed.value === (isPerHomeUnit ? invertRate(prefilledRate) : prefilledRate)) {
+    return checkRange(prefilledRate, 'typedRate');
+  }
+  return checkRange(isPerHomeUnit ? computeRate(1, typed.value) : computeRate(typed.value, 1), 'typedRate');
 }
 
 function checkRange(rate: DecimalString, field: RateTextField): Result<DecimalString, RateDraftError> {

@@ -4,6 +4,7 @@ import type { CurrencyCode } from '@waypurse/core/money/currencies';
 import type { NumberFormatter } from '@waypurse/core/money/numberFormatter';
 import { type DecimalMark, type NumberError, parseSignedAmount } from '@waypurse/core/money/numberParser';
 import type { ParsedReceipt, ReceiptField } from '@waypurse/core/receipts/types';
+import { removeUnstorableCharacters } from '@waypurse/core/text';
 
 import type { ExpenseDraft } from './expenseDraft';
 
@@ -32,7 +33,7 @@ export function createLineItemDrafts(
   return items.map(({ label, amount }, key) => ({
     key,
     label,
-    amount: formatter.formatAmount(amount, currency),
+    amount: formatter.formatEditableAmount(amount, currency),
   }));
 }
 
@@ -45,7 +46,7 @@ export function createReceiptDraft(
   const { currency, total, uncertain } = receipt;
   return {
     merchant: receipt.merchant ?? expense.merchant,
-    total: total === null ? '' : formatter.formatAmount(total, currency),
+    total: total === null ? '' : formatter.formatEditableAmount(total, currency),
     currency,
     date: receipt.date ?? expense.spentOn,
     items: createLineItemDrafts(receipt.items, currency, formatter),
@@ -64,7 +65,8 @@ export function parseLineItems(
   for (const draft of drafts) {
     if ((draft.label + draft.amount).trim() === '') continue;
     const amount = parseSignedAmount(draft.amount, currency, decimalMark);
-    if (amount.ok) items.push({ label: draft.label.trim(), amount: amount.value });
+    if (amount.ok)
+      items.push({ label: removeUnstorableCharacters(draft.label).trim(), amount: amount.value });
     else errors.set(draft.key, amount.error);
   }
   return { items, errors };

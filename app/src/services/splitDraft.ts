@@ -37,7 +37,7 @@ export function createSplitDraft(
   const texts = Object.fromEntries(
     parts.map(({ participantId, weight }) => [
       participantId,
-      formatter.formatNumber(Number(unscaleDecimal(weight, decimals)), 0, decimals),
+      formatter.formatEditableNumber(unscaleDecimal(weight, decimals)),
     ]),
   );
   return {
@@ -59,7 +59,8 @@ export function parseSplitDraft(
 
   const parts: SplitPart[] = [];
   for (const [participantId, text] of Object.entries(draft[mode])) {
-    const weight = parseScaledNumber(text, { decimals: getWeightDecimals(mode, currency), decimalMark });
+    const number = mode === 'percent' ? text.replace(/^\s*[%％٪]|[%％٪]\s*$/, '') : text;
+    const weight = parseScaledNumber(number, { decimals: getWeightDecimals(mode, currency), decimalMark });
     if (weight.ok && weight.value > 0) parts.push({ participantId, weight: weight.value });
     if (!weight.ok && weight.error !== 'number_empty') errors.set(participantId, weight.error);
   }

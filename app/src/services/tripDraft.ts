@@ -41,7 +41,7 @@ export function createTripDraft(
 ): TripDraft {
   const { name, emoji, color, startDate, endDate, homeCurrency, defaultCurrency } = trip;
   const toText = (amount?: MinorUnits | null): string =>
-    amount ? formatter.formatAmount(amount, homeCurrency, { trimZeroFraction: true }) : '';
+    amount ? formatter.formatEditableAmount(amount, homeCurrency) : '';
   const budgets = new Map(trip.categoryBudgets.map(({ category, amount }) => [category, amount]));
   const categories = [...new Set([...budgets.keys(), ...suggestedCategories])];
   return {
