@@ -12,7 +12,7 @@ type DateStyle = keyof typeof DATE_STYLES;
 
 export interface DateFormatter {
   formatDay(day: Day, style?: DateStyle): string;
-  /** Formats as "5–14 Apr", with the year unless the range ends in the year of `today`. */
+  /** Formats as "5–14 Apr", with the year unless the range is in the year of `today`. */
   formatDayRange(range: DayRange, today?: Day): string;
   formatTime(instant: Date): string;
 }
@@ -29,7 +29,10 @@ export function createDateFormatter(locale: string): DateFormatter {
   }
 
   function formatDayRange({ startDate, endDate }: DayRange, today = ''): string {
-    const isCurrentYear = endDate.slice(0, 4) === today.slice(0, 4);
+    const year = endDate.slice(0, 4);
+    if (!startDate.startsWith(year))
+      return `${formatDay(startDate, 'withYear')} – ${formatDay(endDate, 'withYear')}`;
+    const isCurrentYear = today.startsWith(year);
     const end = formatDay(endDate, isCurrentYear ? 'short' : 'withYear');
     if (startDate === endDate) return end;
     const isSameMonth = startDate.slice(0, 7) === endDate.slice(0, 7);

@@ -108,8 +108,8 @@ const styles = StyleSheet.create({
   screen: { flex: 1 },
   fields: {
     flexGrow: 1,
-    justifyContent: 'center',
-    gap: SPACING.md,
+    justifyContent: 'space-evenly',
+    gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     paddingBottom: SPACING.md,
   },

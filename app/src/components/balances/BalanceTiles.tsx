@@ -15,6 +15,9 @@ import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
+/** With longer names or amounts, tiles stand two to a row instead of three. */
+const MAX_NARROW_TEXT_LENGTH = 10;
+
 const POSITION_TONES = { creditor: 'good', debtor: 'bad', even: 'neutral' } as const;
 
 function getPosition({ net }: Balance): keyof typeof POSITION_TONES {
@@ -39,6 +42,12 @@ export function BalanceTiles({ ledger, balances, isEstimate }: BalanceTilesProps
   const describePosition = (balance: Balance): string =>
     t(`balances.${balance.participantId === ledger.selfId ? 'own' : 'other'}.${getPosition(balance)}`);
 
+  const hasLongText =
+    ledger.participants.some(
+      ({ id, name }) => id !== ledger.selfId && name.length > MAX_NARROW_TEXT_LENGTH,
+    ) || balances.some(({ net }) => formatMoney(net).length > MAX_NARROW_TEXT_LENGTH);
+  const flexBasis = hasLongText || balances.length === 4 ? '45%' : '30%';
+
   return (
     <Row wrap align="stretch">
       {balances.map((balance) => {
@@ -49,7 +58,7 @@ export function BalanceTiles({ ledger, balances, isEstimate }: BalanceTilesProps
           <Touchable
             key={participantId}
             onPress={() => setOpenedId(participantId)}
-            style={[styles.tile, { backgroundColor: colors[`${tone}Tint`] }]}
+            style={[styles.tile, { flexBasis, backgroundColor: colors[`${tone}Tint`] }]}
           >
             <Text size="sm" weight="bold" numberOfLines={1}>
               {joinParts(describeParticipant(t, ledger, participantId), isGuest && t('balances.guest'))}
@@ -81,7 +90,7 @@ export function BalanceTiles({ ledger, balances, isEstimate }: BalanceTilesProps
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    flexBasis: '30%',
+
     gap: SPACING.xxs,
     padding: SPACING.md,
     paddingRight: SPACING.xs,

@@ -96,13 +96,7 @@ export function PaymentSheet({
             />
           ))}
         </Row>
-        <FormTextField
-          control={control}
-          name="amount"
-          currency={homeCurrency}
-          label={t('field.amount')}
-          selectTextOnFocus
-        />
+        <FormTextField control={control} name="amount" currency={homeCurrency} label={t('field.amount')} />
         <ErrorNotice message={save.errorMessage} />
         <Button label={t('payment.save')} onPress={save.run} />
       </Sheet>

@@ -38,7 +38,7 @@ export function TransferCard({
           <Icon name="arrow-forward" size={16} color="secondary" />
           <Avatar name={getParticipantName(t, ledger, transfer.toId)} size={36} />
         </Row>
-        <Row fill wrap justify="space-between" style={{ rowGap: 0 }}>
+        <Row fill wrap justify="space-between" lineGap="none">
           <Text weight="medium" shrink>
             {description}
           </Text>

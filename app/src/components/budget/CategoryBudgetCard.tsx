@@ -36,7 +36,7 @@ export function CategoryBudgetCard({
     <TouchableCard onPress={onPress} style={styles.card}>
       <IconTile icon={category.icon} color={category.color} />
       <Column fill style={styles.details}>
-        <Row justify="space-between" wrap style={styles.heading}>
+        <Row justify="space-between" wrap lineGap="none">
           <Text weight="bold">{category.label}</Text>
           <Text size="sm" color="secondary">
             <Text size="sm" weight="bold">
@@ -69,5 +69,4 @@ const styles = StyleSheet.create({
     borderRadius: RADII.row,
   },
   details: { gap: 6 },
-  heading: { rowGap: 0 },
 });

@@ -3,7 +3,7 @@ import { PRIMARY_CATEGORIES } from '@waypurse/core/ledger/categories';
 import type { CategoryKey } from '@waypurse/core/ledger/types';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { CategorySheet } from './CategorySheet';
 import { getCategoryInfo } from '../../i18n/describeLedger';
@@ -15,7 +15,8 @@ import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { Touchable, type TouchableProps } from '../ui/Touchable';
 
-const TILES_PER_ROW = 4;
+/** The third column is wider, so that "Accommodation" fits on a small phone. */
+const COLUMN_MIN_WIDTHS = [0, 0, 98, 0];
 
 function CategoryTile({
   label,
@@ -33,8 +34,8 @@ function CategoryTile({
         color={isSelected ? 'text' : 'secondary'}
         align="center"
         numberOfLines={1}
+        adjustsFontSizeToFit
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-        style={styles.label}
       >
         {label}
       </Text>
@@ -84,9 +85,13 @@ export function CategoryGrid({ ledger, value, onChange }: CategoryGridProps): Re
 
   return (
     <Column gap="sm">
-      {splitIntoChunks(tiles, TILES_PER_ROW).map((rowTiles, index) => (
+      {splitIntoChunks(tiles, COLUMN_MIN_WIDTHS.length).map((rowTiles, index) => (
         <Row key={index} gap="none">
-          {rowTiles}
+          {rowTiles.map((tile, columnIndex) => (
+            <View key={tile.key} style={{ flex: 1, minWidth: COLUMN_MIN_WIDTHS[columnIndex] }}>
+              {tile}
+            </View>
+          ))}
         </Row>
       ))}
       {isSheetOpen ? (
@@ -103,6 +108,4 @@ export function CategoryGrid({ ledger, value, onChange }: CategoryGridProps): Re
 
 const styles = StyleSheet.create({
   tile: { flex: 1, alignItems: 'center', gap: SPACING.xs },
-  // "Accommodation" is wider than a tile on a small phone and borrows space from its neighbours.
-  label: { width: 108, maxWidth: 108 },
 });

@@ -1,6 +1,6 @@
 import { getCurrency } from '@waypurse/core/money/currencies';
 import { MAX_NUMBER_INPUT_LENGTH } from '@waypurse/core/money/numberParser';
-import { type ReactElement, type Ref, useState } from 'react';
+import { type ReactElement, type RefObject, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
@@ -23,7 +23,7 @@ export function AmountField({
   inputRef,
   onSubmit,
 }: {
-  inputRef: Ref<TextInput>;
+  inputRef: RefObject<TextInput | null>;
   onSubmit(): void;
 }): ReactElement {
   const { t } = useTranslation();
@@ -82,7 +82,10 @@ export function AmountField({
             ledger.trip.homeCurrency,
             ...ledger.expenses.map((expense) => expense.currency),
           ]}
-          onSelect={(code) => updateRateKey({ currency: code })}
+          onSelect={(code) => {
+            updateRateKey({ currency: code });
+            inputRef.current?.focus();
+          }}
           onClose={() => setIsChoosingCurrency(false)}
         />
       ) : null}

@@ -43,7 +43,9 @@ export function SummaryCard({ ledger, ref }: { ledger: Ledger; ref: Ref<View> })
       <View ref={ref} collapsable={false}>
         <HeroSurface color={trip.color} style={styles.card}>
           <Row>
-            <CardText size="display">{trip.emoji}</CardText>
+            <View style={styles.emojiTile}>
+              <CardText size="title">{trip.emoji}</CardText>
+            </View>
             <Column fill>
               <CardText size={trip.name.length > 18 ? 'sm' : 'xl'} weight="bold" numberOfLines={3}>
                 {trip.name}
@@ -105,6 +107,14 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     padding: 20,
     borderRadius: 0,
+  },
+  emojiTile: {
+    width: 44,
+    height: 44,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.tile,
+    backgroundColor: WHITE,
   },
   categories: { padding: SPACING.md, borderRadius: RADII.tile, backgroundColor: applyOpacity(BLACK, 0.18) },
 });

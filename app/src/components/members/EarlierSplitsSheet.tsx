@@ -3,7 +3,12 @@ import { toggleItem } from '@waypurse/core/collections';
 import type { Expense } from '@waypurse/core/ledger/types';
 import { type ReactElement, useState } from 'react';
 
-import { describeHomeAmount, getExpenseTitle, getParticipantName } from '../../i18n/describeLedger';
+import {
+  describeHomeAmount,
+  describeSplit,
+  getExpenseTitle,
+  getParticipantName,
+} from '../../i18n/describeLedger';
 import { joinParts } from '../../i18n/i18n';
 import { useI18n } from '../../i18n/useI18n';
 import type { Ledger } from '../../services/ledger';
@@ -60,7 +65,11 @@ export function EarlierSplitsSheet({
         renderItem={({ item }) => (
           <ChoiceRow
             title={getExpenseTitle(t, item, ledger.categories)}
-            subtitle={joinParts(format.formatDay(item.spentOn), describeHomeAmount(i18n, item))}
+            subtitle={joinParts(
+              format.formatDay(item.spentOn),
+              describeHomeAmount(i18n, item),
+              describeSplit(t, ledger, item.split),
+            )}
             isSelected={selectedIds.has(item.id)}
             onPress={() => setSelectedIds(new Set(toggleItem([...selectedIds], item.id)))}
           />

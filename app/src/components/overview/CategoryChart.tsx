@@ -64,7 +64,7 @@ export function CategoryChart({ ledger, usage, onSelectCategory }: CategoryChart
             leading={<IconTile icon={icon} color={color} size={36} />}
             title={label}
             subtitle={joinParts(
-              t('common.percent', { value: format.formatNumber((spent.amount / total) * 100) }),
+              t('common.percent', { value: format.formatNumber((spent.amount / total) * 100, 0, 1) }),
               t('common.expenses', { count: spent.expenseCount }),
             )}
             trailing={

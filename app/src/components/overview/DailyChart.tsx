@@ -14,7 +14,6 @@ import { COMPACT_FONT_SCALE, MIN_TOUCH_SIZE } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { IconButton } from '../ui/Button';
 import { Card, CardHeading } from '../ui/Card';
-import { FittedText } from '../ui/FittedText';
 import { Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -48,9 +47,19 @@ export function DailyChart({ series, pace, homeCurrency, onSelectDay }: DailyCha
 
   const allowance = pace.budget?.dailyAllowance ?? null;
   const maxValue = Math.max(...days.map(({ amount }) => amount), allowance ?? 0, 1) * HEADROOM;
-  const getTop = (amount: number): number => CHART_TOP_PADDING + PLOT_HEIGHT * (1 - amount / maxValue);
+  const getTop = (amount: number): number => CHART_TOP_PADDING.bar + PLOT_HEIGHT * (1 - amount / maxValue);
   const isOver = (amount: number): boolean => allowance !== null && amount > allowance;
   const spacing = width / days.length - BAR_WIDTH;
+
+  /** Hermes on iOS has no compact notation. */
+  function abbreviateAmount(amount: number): string {
+    const value = Number(toDecimalString(amount, homeCurrency));
+    if (value >= 1e6)
+      return t('chart.millions', { value: format.formatNumber(value / 1e6, 0, value < 1e8 ? 1 : 0) });
+    return value >= 1e4
+      ? t('chart.thousands', { value: format.formatNumber(value / 1e3) })
+      : format.formatNumber(value);
+  }
 
   return (
     <Card>
@@ -82,21 +91,22 @@ export function DailyChart({ series, pace, homeCurrency, onSelectDay }: DailyCha
             />
           )}
           {width > 0 ? (
-            <BarChart
-              {...BARE_CHART_PROPS}
-              data={days.map(({ amount }) => ({
-                value: amount,
-                frontColor: isOver(amount) ? colors.warningBar : colors.good,
-              }))}
-              width={width}
-              height={PLOT_HEIGHT}
-              maxValue={maxValue}
-              barWidth={BAR_WIDTH}
-              barBorderRadius={6}
-              spacing={spacing}
-              initialSpacing={spacing / 2}
-              disablePress
-            />
+            <View style={{ marginLeft: spacing / 2 }}>
+              <BarChart
+                {...BARE_CHART_PROPS}
+                data={days.map(({ amount }) => ({
+                  value: amount,
+                  frontColor: isOver(amount) ? colors.warningBar : colors.good,
+                }))}
+                width={width - spacing / 2}
+                height={PLOT_HEIGHT}
+                maxValue={maxValue}
+                barWidth={BAR_WIDTH}
+                barBorderRadius={6}
+                spacing={spacing}
+                disablePress
+              />
+            </View>
           ) : null}
         </View>
         <Row gap="none" align="stretch">
@@ -111,11 +121,14 @@ export function DailyChart({ series, pace, homeCurrency, onSelectDay }: DailyCha
               onPress={() => onSelectDay(day)}
               style={styles.day}
             >
-              <View style={[styles.value, { top: getTop(amount) - 17 }]}>
-                <FittedText size="xxs" weight="bold" align="center" allowFontScaling={false}>
-                  {format.formatNumber(Number(toDecimalString(amount, homeCurrency)))}
-                </FittedText>
-              </View>
+              <Text
+                size="xxs"
+                weight="bold"
+                allowFontScaling={false}
+                style={[styles.value, { top: getTop(amount) - 17, backgroundColor: colors.card }]}
+              >
+                {abbreviateAmount(amount)}
+              </Text>
               <Text size="xxs" color="secondary" align="center" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
                 {format.formatDay(day)}
               </Text>
@@ -136,6 +149,6 @@ const styles = StyleSheet.create({
   pager: { marginVertical: -12, marginRight: -12 },
   plot: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   allowanceLine: { position: 'absolute', left: 0, right: 0, height: 1 },
-  day: { flex: 1, paddingTop: PLOT_HEIGHT + CHART_TOP_PADDING + 6 },
-  value: { position: 'absolute', left: 0, right: 0 },
+  day: { flex: 1, paddingTop: PLOT_HEIGHT + CHART_TOP_PADDING.bar + 6 },
+  value: { position: 'absolute', alignSelf: 'center', paddingHorizontal: 2 },
 });

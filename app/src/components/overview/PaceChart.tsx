@@ -10,6 +10,7 @@ import { LineChart } from 'react-native-gifted-charts';
 import { BARE_CHART_PROPS, CHART_TOP_PADDING } from './chartDefaults';
 import { joinParts } from '../../i18n/i18n';
 import { useI18n } from '../../i18n/useI18n';
+import { SPACING } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { Card, CardHeading } from '../ui/Card';
 import { Row } from '../ui/Layout';
@@ -45,7 +46,11 @@ export function PaceChart({
   const endValue = showsProjection ? pace.projected : spent.amount;
   const maxValue = Math.max(endValue, budget?.total ?? 0, 1) * HEADROOM;
   const plotWidth = width - DOT_SIZE / 2;
-  const getTop = (value: MinorUnits): number => CHART_TOP_PADDING + PLOT_HEIGHT * (1 - value / maxValue);
+  const getTop = (value: MinorUnits): number => CHART_TOP_PADDING.line + PLOT_HEIGHT * (1 - value / maxValue);
+  // A label that would straddle the budget line moves above it.
+  const budgetTop = getTop(budget?.total ?? 0);
+  const endTop = getTop(endValue) - DOT_SIZE / 2;
+  const endLabelBottom = endTop > budgetTop && endTop - LABEL_HEIGHT < budgetTop ? budgetTop : endTop;
   const points = values.map((value) => ({ value }));
 
   const budgetLabel = budget && t('chart.budget', { amount: formatMoney(budget.total, false) });
@@ -113,10 +118,7 @@ export function PaceChart({
           size="xs"
           weight="bold"
           allowFontScaling={false}
-          style={[
-            styles.endLabel,
-            { top: getTop(endValue) - LABEL_HEIGHT - 3, backgroundColor: colors.card },
-          ]}
+          style={[styles.endLabel, { top: endLabelBottom - LABEL_HEIGHT }]}
         >
           {formatMoney(endValue)}
         </Text>
@@ -145,7 +147,7 @@ export function PaceChart({
 
 const styles = StyleSheet.create({
   card: { gap: 6 },
-  plot: { height: PLOT_HEIGHT + CHART_TOP_PADDING + 2, pointerEvents: 'none' },
+  plot: { height: PLOT_HEIGHT + CHART_TOP_PADDING.line + 2, marginTop: SPACING.xs, pointerEvents: 'none' },
   budgetLine: { position: 'absolute', left: 0, right: 0, height: LABEL_HEIGHT, borderBottomWidth: 1 },
   dot: { position: 'absolute', width: DOT_SIZE, height: DOT_SIZE, borderRadius: DOT_SIZE },
   endLabel: { position: 'absolute', right: 0 },

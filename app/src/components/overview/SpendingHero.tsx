@@ -45,7 +45,7 @@ function BudgetPanel({
   const showsToday = pace.phase === 'active' && budget.status !== 'over_budget';
   return (
     <Touchable onPress={() => onExplain('remaining')} style={styles.panel}>
-      <Row justify="space-between" wrap style={styles.tightRows}>
+      <Row justify="space-between" wrap lineGap="none">
         <Text size="sm" color="onFill">
           <Text size="sm" weight="bold" color="onFill">
             {formatMagnitude(budget.remaining)}
@@ -116,5 +116,4 @@ const styles = StyleSheet.create({
     borderRadius: RADII.tile,
     backgroundColor: applyOpacity(BLACK, 0.18),
   },
-  tightRows: { rowGap: 0 },
 });

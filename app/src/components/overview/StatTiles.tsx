@@ -1,6 +1,6 @@
 import type { MinorUnits } from '@waypurse/core/money/amount';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { FigureProps } from './SpendingHero';
 import { useI18n } from '../../i18n/useI18n';
@@ -17,6 +17,9 @@ const TILE_STYLES = {
   projected: { icon: 'trending-up', color: SWATCHES.violet },
 } as const;
 
+/** Longer amounts, or larger text, get a row each. */
+const MAX_SIDE_BY_SIDE_LENGTH = 11;
+
 interface Stat {
   figure: keyof typeof TILE_STYLES;
   amount: MinorUnits;
@@ -26,6 +29,7 @@ interface Stat {
 /** Safe daily, daily average and projected cost. Without a budget, or after the trip, only the average applies. */
 export function StatTiles({ ledger, pace, formatLocalMoney, onExplain }: FigureProps): ReactElement {
   const { t, format } = useI18n();
+  const { fontScale } = useWindowDimensions();
   const { homeCurrency } = ledger.trip;
   const { budget, projected } = pace;
   const formatShort = (amount: MinorUnits): string =>
@@ -60,18 +64,21 @@ export function StatTiles({ ledger, pace, formatLocalMoney, onExplain }: FigureP
           },
         ]
       : [average];
-  const isSingle = stats.length === 1;
+  const longestLength = Math.max(
+    ...stats.map(({ amount }) => format.formatMoney(amount, homeCurrency).length),
+  );
+  const isStacked = stats.length === 1 || longestLength * fontScale > MAX_SIDE_BY_SIDE_LENGTH;
 
   return (
-    <Row align="stretch">
+    <Row align="stretch" wrap={isStacked}>
       {stats.map(({ figure, amount, caption }) => (
         <TouchableCard
           key={figure}
           onPress={() => onExplain(figure)}
-          style={[styles.tile, isSingle ? styles.wideTile : null]}
+          style={[styles.tile, isStacked ? styles.wideTile : null]}
         >
-          <IconTile {...TILE_STYLES[figure]} size={isSingle ? 44 : 32} />
-          <Column gap="xxs" fill={isSingle}>
+          <IconTile {...TILE_STYLES[figure]} size={isStacked ? 44 : 32} />
+          <Column gap="xxs" fill={isStacked}>
             <Text size="xs" weight="medium" color="secondary">
               {t(`figure.${figure}`)}
             </Text>
@@ -90,5 +97,11 @@ export function StatTiles({ ledger, pace, formatLocalMoney, onExplain }: FigureP
 
 const styles = StyleSheet.create({
   tile: { flex: 1, gap: SPACING.sm, padding: SPACING.md, paddingRight: SPACING.xxs },
-  wideTile: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.lg },
+  wideTile: {
+    flexBasis: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    padding: SPACING.lg,
+  },
 });

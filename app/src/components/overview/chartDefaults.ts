@@ -1,5 +1,5 @@
-/** The space that gifted-charts adds above its `height`. */
-export const CHART_TOP_PADDING = 10;
+/** The space that gifted-charts leaves above the plot of each kind of chart. */
+export const CHART_TOP_PADDING = { line: 4, bar: 8 };
 
 /** Strips a gifted-charts chart to its plot. Labels and touch targets are drawn as accessible views over it. */
 export const BARE_CHART_PROPS = {

@@ -45,7 +45,7 @@ export function RateLine({
   return (
     <Row justify="center" gap="xs">
       <Touchable accessibilityHint={t('rate.openHint')} onPress={onPress} style={styles.summary}>
-        <Row justify="center" wrap style={styles.line}>
+        <Row justify="center" wrap lineGap="none">
           {value && amountLocal ? (
             <Text size="lg" weight="bold">
               {format.formatMoney(convertToHome(amountLocal, value, draft), draft.homeCurrency, {
@@ -73,5 +73,4 @@ export function RateLine({
 
 const styles = StyleSheet.create({
   summary: { flexShrink: 1, justifyContent: 'center' },
-  line: { rowGap: 0 },
 });

@@ -97,7 +97,7 @@ function RateOptions({
               amountLocal !== null &&
               `${format.formatMoney(amountLocal, currency)} = ${format.formatMoney(convertToHome(amountLocal, manualRate, expense), homeCurrency)}`,
             describeRate(i18n, manualRate, expense),
-            referenceValue && describeMarkup(i18n, manualRate, referenceValue),
+            referenceValue && !isSuspicious && describeMarkup(i18n, manualRate, referenceValue),
           )}
         </Text>
       ) : null}

@@ -29,7 +29,7 @@ function TripFigures({ ledger }: { ledger: Ledger }): ReactElement {
   const verdict = describeVerdict(i18n, pace, homeCurrency);
   return (
     <Column gap="sm">
-      <Row align="baseline" wrap style={{ rowGap: 0 }}>
+      <Row align="baseline" wrap lineGap="none">
         <Text size="title" weight="bold">
           {format.formatMoney(spent.amount, homeCurrency, spent)}
         </Text>
@@ -70,7 +70,7 @@ export function TripCard({ trip }: { trip: Trip }): ReactElement {
         <Row gap="md" align="flex-start">
           <TripEmoji emoji={trip.emoji} color={trip.color} />
           <Column fill gap="xxs" style={styles.heading}>
-            <Text size="lg" weight="bold" numberOfLines={2} style={{ marginRight: badge.width + SPACING.xs }}>
+            <Text size="lg" weight="bold" numberOfLines={3} style={{ marginRight: badge.width + SPACING.xs }}>
               {trip.name}
             </Text>
             <Text size="sm" color="secondary">

@@ -1,12 +1,14 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { TripTabRoutes } from '../../navigation/routes';
+import { applyOpacity } from '../../theme/colors';
 import type { IconName } from '../../theme/icons';
 import { RADII, SPACING } from '../../theme/tokens';
-import { createStylesHook } from '../../theme/useTheme';
+import { createStylesHook, useTheme } from '../../theme/useTheme';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
@@ -37,6 +39,8 @@ export function TripTabBar({
   const styles = useStyles();
   const bottom = useTabBarInset() - TAB_BAR_HEIGHT;
   const { width, onLayout } = useMeasuredWidth();
+  const { colors } = useTheme();
+  const isMapOpen = state.routes[state.index]?.name === 'Map';
   const isNarrow = width > 0 && width < NARROW_WIDTH;
 
   return (
@@ -45,6 +49,13 @@ export function TripTabBar({
       gap={isNarrow ? 'xs' : 'sm'}
       style={[styles.bar, { bottom, paddingHorizontal: isNarrow ? SPACING.xs : SPACING.md }]}
     >
+      {isMapOpen ? null : (
+        <LinearGradient
+          colors={[applyOpacity(colors.page, 0), colors.page]}
+          locations={[0, 0.55]}
+          style={[styles.fade, { bottom: -bottom }]}
+        />
+      )}
       <Row role="tablist" fill gap="none" style={styles.tabs}>
         {state.routes.map((route, index) => {
           const name = route.name as keyof TripTabRoutes;
@@ -86,6 +97,7 @@ export function TripTabBar({
 
 const useStyles = createStylesHook(({ colors, shadows }) => ({
   bar: { position: 'absolute', left: 0, right: 0 },
+  fade: { position: 'absolute', top: -SPACING.lg, left: 0, right: 0, pointerEvents: 'none' },
   tabs: {
     height: TAB_BAR_HEIGHT,
     paddingHorizontal: 6,

@@ -15,7 +15,7 @@ export function Column({ gap = 'none', align, justify, fill, style, ...props }: 
   return (
     <View
       style={[
-        { gap: SPACING[gap], alignItems: align, justifyContent: justify, flex: fill ? 1 : undefined },
+        { rowGap: SPACING[gap], alignItems: align, justifyContent: justify, flex: fill ? 1 : undefined },
         style,
       ]}
       {...props}
@@ -23,19 +23,24 @@ export function Column({ gap = 'none', align, justify, fill, style, ...props }: 
   );
 }
 
+interface RowProps extends LayoutProps {
+  wrap?: boolean;
+  /** The space between wrapped lines. Defaults to `gap`. */
+  lineGap?: keyof typeof SPACING;
+}
+
 export function Row({
   gap = 'sm',
+  lineGap = gap,
   align = 'center',
   wrap,
   style,
   ...props
-}: LayoutProps & { wrap?: boolean }): ReactElement {
-  return (
-    <Column
-      gap={gap}
-      align={align}
-      style={[{ flexDirection: 'row', flexWrap: wrap ? 'wrap' : 'nowrap' }, style]}
-      {...props}
-    />
-  );
+}: RowProps): ReactElement {
+  const rowStyle: ViewStyle = {
+    flexDirection: 'row',
+    flexWrap: wrap ? 'wrap' : 'nowrap',
+    columnGap: SPACING[gap],
+  };
+  return <Column gap={lineGap} align={align} style={[rowStyle, style]} {...props} />;
 }

@@ -43,7 +43,7 @@ export function Notice({
           {message}
         </Text>
         {children ? (
-          <Row wrap style={styles.actions}>
+          <Row wrap lineGap="none" style={styles.actions}>
             {children}
           </Row>
         ) : null}
@@ -78,5 +78,5 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     borderRadius: RADII.tile,
   },
-  actions: { marginLeft: -SPACING.xs, marginBottom: -10, rowGap: 0 },
+  actions: { marginLeft: -SPACING.xs, marginBottom: -10 },
 });

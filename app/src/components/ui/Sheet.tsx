@@ -4,7 +4,7 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { createContext, type ReactElement, type ReactNode, use } from 'react';
+import { createContext, type ReactElement, type ReactNode, use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,7 +18,8 @@ import { useSheetLifecycle } from './useSheetLifecycle';
 import { MAX_CONTENT_WIDTH, RADII, SPACING } from '../../theme/tokens';
 import { createStylesHook } from '../../theme/useTheme';
 
-export const InsideSheetContext = createContext(false);
+/** The phase of the enclosing sheet, or null outside one. */
+export const SheetPhaseContext = createContext<'opening' | 'open' | null>(null);
 
 export interface SheetProps {
   title: string;
@@ -58,6 +59,7 @@ export function Sheet({ title, onClose, isFullHeight = false, children }: SheetP
   const insets = useSafeAreaInsets();
   const { height: hostHeight } = use(SheetHostContext);
   const { modalRef, Container, handleDismiss } = useSheetLifecycle(onClose);
+  const [phase, setPhase] = useState<'opening' | 'open'>('opening');
   const topInset = insets.top + SPACING.xl;
 
   const content = (
@@ -76,9 +78,9 @@ export function Sheet({ title, onClose, isFullHeight = false, children }: SheetP
         </Text>
         <IconButton icon="close" label={t('common.close')} surface="fill" onPress={onClose} />
       </Row>
-      <InsideSheetContext value>
+      <SheetPhaseContext value={phase}>
         <ErrorBoundary>{children}</ErrorBoundary>
-      </InsideSheetContext>
+      </SheetPhaseContext>
     </View>
   );
 
@@ -100,6 +102,7 @@ export function Sheet({ title, onClose, isFullHeight = false, children }: SheetP
       backgroundComponent={null}
       handleComponent={Handle}
       style={styles.sheet}
+      onChange={() => setPhase('open')}
       onDismiss={handleDismiss}
     >
       {isFullHeight ? (

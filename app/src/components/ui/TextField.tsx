@@ -1,10 +1,10 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { type ReactElement, type ReactNode, use, useState } from 'react';
+import { type ReactElement, type ReactNode, use, useEffect, useRef, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { Field, type FieldProps, useFieldStyles } from './Field';
 import { Icon } from './Icon';
-import { InsideSheetContext } from './Sheet';
+import { SheetPhaseContext } from './Sheet';
 import { Text } from './Text';
 import type { IconName } from '../../theme/icons';
 import { FONT_FAMILIES, FONT_SIZES, MAX_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
@@ -31,14 +31,22 @@ export function TextField({
   isCompact,
   children,
   style,
+  autoFocus,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const { colors, isDark } = useTheme();
   const fieldStyles = useFieldStyles();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useRef<TextInput>(null);
+  const sheetPhase = use(SheetPhaseContext);
   // A sheet rises above the keyboard only for its own kind of input.
-  const Input = use(InsideSheetContext) ? BottomSheetTextInput : TextInput;
+  const Input = sheetPhase ? (BottomSheetTextInput as unknown as typeof TextInput) : TextInput;
+
+  // Focusing an input that is still off screen would scroll its sheet out of place.
+  useEffect(() => {
+    if (autoFocus && sheetPhase !== 'opening') inputRef.current?.focus();
+  }, [autoFocus, sheetPhase]);
 
   return (
     <Field {...{ label, isLabelHidden, caption, warning, error, fill }}>
@@ -58,6 +66,7 @@ export function TextField({
           </Text>
         ) : null}
         <Input
+          ref={inputRef}
           aria-label={label}
           placeholderTextColor={colors.secondary}
           cursorColor={colors.accent}

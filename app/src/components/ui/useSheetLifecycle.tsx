@@ -13,6 +13,7 @@ import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native'
 import { createStore, type StoreApi, useStore } from 'zustand';
 
 import { SheetHostContext } from './SheetHost';
+import { dismissToasts } from './toast';
 
 interface SheetLifecycle {
   modalRef: RefObject<BottomSheetModal | null>;
@@ -50,6 +51,7 @@ export function useSheetLifecycle(onClose: () => void): SheetLifecycle {
 
   useEffect(() => {
     Keyboard.dismiss();
+    dismissToasts();
     isOpenStore.setState(true);
     modalRef.current?.present();
     setOpenCount((count) => count + 1);

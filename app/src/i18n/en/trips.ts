@@ -109,6 +109,8 @@ export const trips = {
     expenses_other: 'expenses',
     earlierDays: 'Earlier days',
     laterDays: 'Later days',
+    thousands: '{{value}}k',
+    millions: '{{value}}M',
     overAllowance: 'Over the allowance',
     dailyCaption: 'In {{currency}}, without one-offs.',
     allowanceCaption: 'The line is the allowance of {{amount}} a day. One-offs are left out.',

@@ -1,0 +1,18 @@
+import { defineConfig } from '@playwright/test';
+
+import { getChromiumOptions } from './dev/scripts/chromium';
+
+export default defineConfig({
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 10_000 },
+  reporter: 'list',
+  use: { launchOptions: getChromiumOptions(), actionTimeout: 15_000 },
+  projects: [
+    { name: 'browser', testDir: 'test/browser', testMatch: '*.test.ts' },
+    { name: 'screenshots', testDir: 'test/browser/tour', testMatch: 'screenshots.ts' },
+    { name: 'bench', testDir: 'test/bench', testMatch: 'screens.ts', workers: 1, timeout: 600_000 },
+  ],
+});
