@@ -1,5 +1,5 @@
-import { createSession } from '@waypurse/server/accounts/sessions';
 import { generateShareId } from '@waypurse/server/accounts/secrets';
+import { createSession } from '@waypurse/server/accounts/sessions';
 import { users } from '@waypurse/server/db/schema';
 import { describe, expect, test } from 'vitest';
 
