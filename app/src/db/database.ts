@@ -1,7 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
-import { MIGRATIONS } from './migrations';
 import type { SqlConnection } from '../platform/servicePlatform';
 
 export type Queryable = SqliteRemoteDatabase;
@@ -18,11 +17,11 @@ export class Database {
     this.queryable = drizzle(async (sql, parameters) => ({ rows: await connection.query(sql, parameters) }));
   }
 
-  /** Takes ownership of `connection` and applies pending migrations. */
-  static async open(connection: SqlConnection): Promise<Database> {
+  /** Takes ownership of `connection` and applies those of `migrations` that are pending. */
+  static async open(connection: SqlConnection, migrations: readonly string[]): Promise<Database> {
     const database = new Database(connection);
     try {
-      await database.migrate();
+      await database.migrate(migrations);
       return database;
     } catch (error) {
       await connection.close();
@@ -54,14 +53,14 @@ export class Database {
     return this.mutex.runExclusive(() => this.connection.close());
   }
 
-  private async migrate(): Promise<void> {
+  private async migrate(migrations: readonly string[]): Promise<void> {
     await this.connection.execute('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
     const [versionRow] = await this.connection.query('PRAGMA user_version', []);
     const version = Number(versionRow?.[0]);
-    if (version > MIGRATIONS.length) {
-      throw new Error(`database version ${version} is newer than the supported version ${MIGRATIONS.length}`);
+    if (version > migrations.length) {
+      throw new Error(`database version ${version} is newer than the supported version ${migrations.length}`);
     }
-    for (const [index, migration] of MIGRATIONS.entries()) {
+    for (const [index, migration] of migrations.entries()) {
       if (index >= version)
         await this.write(() => this.connection.execute(`${migration} PRAGMA user_version = ${index + 1};`));
     }

@@ -1,8 +1,8 @@
-import { splitIntoChunks } from '@waypurse/core/collections';
+import { groupBy, splitIntoChunks } from '@waypurse/core/collections';
 import { and, eq, inArray, ne, sql } from 'drizzle-orm';
 
 import { type Queryable, ROWS_PER_STATEMENT } from './database';
-import { type LocalRow, readRow } from './rows';
+import { formatRowKey, type LocalRow, readRows } from './rows';
 import { decisions } from './schema';
 
 export type NewDecision = typeof decisions.$inferInsert;
@@ -21,9 +21,12 @@ export async function readOpenDecisions(database: Queryable): Promise<Decision[]
     .from(decisions)
     .where(eq(decisions.resolved, false))
     .orderBy(sql`rowid`);
-  const openDecisions: Decision[] = [];
-  for (const record of records) openDecisions.push({ ...record, current: await readRow(database, record) });
-  return openDecisions;
+  const currentRows = new Map<string, LocalRow>();
+  for (const [table, tableRecords] of groupBy(records, (record) => record.table)) {
+    const rowIds = tableRecords.map((record) => record.rowId);
+    for (const row of await readRows(database, table, { rowIds })) currentRows.set(formatRowKey(row), row);
+  }
+  return records.map((record) => ({ ...record, current: currentRows.get(formatRowKey(record)) }));
 }
 
 /** Closes decisions. Displaced copies stay, hidden, until the server has been told. */

@@ -3,7 +3,8 @@ export const MIGRATIONS: readonly string[] = [
   `
   CREATE TABLE server_rows (
     trip_id TEXT NOT NULL, table_name TEXT NOT NULL, row_id TEXT NOT NULL,
-    version INTEGER NOT NULL, edit_id TEXT NOT NULL, edited_by TEXT, data TEXT NOT NULL,
+    version INTEGER NOT NULL, edit_id TEXT NOT NULL, edited_by TEXT,
+    replaced_edit_ids TEXT NOT NULL DEFAULT '[]', data TEXT NOT NULL,
     PRIMARY KEY (table_name, trip_id, row_id)
   );
   CREATE INDEX server_rows_pending ON server_rows (trip_id) WHERE data ->> 'rate_source' = 'pending';
@@ -22,7 +23,7 @@ export const MIGRATIONS: readonly string[] = [
 
   CREATE TABLE restore_candidates (
     trip_id TEXT NOT NULL, table_name TEXT NOT NULL, row_id TEXT NOT NULL,
-    edit_id TEXT NOT NULL, data TEXT NOT NULL,
+    edit_id TEXT NOT NULL, edited_by TEXT, replaced_edit_ids TEXT NOT NULL, data TEXT NOT NULL,
     PRIMARY KEY (trip_id, table_name, row_id)
   );
 

@@ -1,9 +1,9 @@
 import { splitIntoChunks } from '@waypurse/core/collections';
 import type { TableName } from '@waypurse/core/wire/rows';
-import { countDistinct, inArray, min, sql } from 'drizzle-orm';
+import { countDistinct, inArray, min, notInArray, sql } from 'drizzle-orm';
 
 import { type Queryable, ROWS_PER_STATEMENT } from './database';
-import { outbox } from './schema';
+import { outbox, restoreCandidates } from './schema';
 
 export type OutboxEntry = typeof outbox.$inferSelect;
 export type NewOutboxEntry = typeof outbox.$inferInsert;
@@ -29,8 +29,15 @@ export async function prependEntries(transaction: Queryable, entries: NewOutboxE
   );
 }
 
-export async function readOldestEntries(database: Queryable, maxCount: number): Promise<OutboxEntry[]> {
-  return database.select().from(outbox).orderBy(outbox.sequence).limit(maxCount);
+/** Reads the oldest entries. Those of a trip still being recovered wait, since they may depend on lost rows. */
+export async function readSendableEntries(database: Queryable, maxCount: number): Promise<OutboxEntry[]> {
+  const recoveringTripIds = database.select({ tripId: restoreCandidates.tripId }).from(restoreCandidates);
+  return database
+    .select()
+    .from(outbox)
+    .where(notInArray(outbox.tripId, recoveringTripIds))
+    .orderBy(outbox.sequence)
+    .limit(maxCount);
 }
 
 export async function incrementAttempts(transaction: Queryable, editIds: string[]): Promise<void> {

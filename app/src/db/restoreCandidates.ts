@@ -1,12 +1,12 @@
 import { and, eq, sql } from 'drizzle-orm';
 
 import type { Queryable } from './database';
-import type { RowCopy, ServerRow } from './rows';
+import type { ServerRow } from './rows';
 import { restoreCandidates, serverRows } from './schema';
 
 export interface RestoreCandidate {
   /** The copy that the phone held before the restore. */
-  candidate: RowCopy;
+  candidate: typeof restoreCandidates.$inferSelect;
   /** The copy that it holds now. Version 0 means that the restored server has not sent one. */
   stored: ServerRow;
 }
@@ -14,8 +14,9 @@ export interface RestoreCandidate {
 /** Keeps a copy of every row and resets all versions, so that the restored server's rows replace them. */
 export async function snapshotServerRows(transaction: Queryable): Promise<void> {
   await transaction.run(sql`
-    insert or ignore into restore_candidates (trip_id, table_name, row_id, edit_id, data)
-    select trip_id, table_name, row_id, edit_id, data from server_rows where version > 0`);
+    insert or ignore into restore_candidates (trip_id, table_name, row_id, edit_id, edited_by, replaced_edit_ids, data)
+    select trip_id, table_name, row_id, edit_id, edited_by, replaced_edit_ids, data
+    from server_rows where version > 0`);
   await transaction.update(serverRows).set({ version: 0 });
 }
 

@@ -25,7 +25,7 @@ export interface LocalRow<Table extends TableName = TableName> extends RowCopy<T
   isQueued: boolean;
 }
 
-export type ServerRow = typeof serverRows.$inferSelect;
+export type ServerRow = Omit<typeof serverRows.$inferSelect, 'replacedEditIds'>;
 
 interface RowSelection {
   tripId?: string;
@@ -54,8 +54,9 @@ export async function readRows<Table extends TableName>(
   table: Table,
   selection: RowSelection = {},
 ): Promise<LocalRow<Table>[]> {
+  const { tripId, rowId, editId, editedBy, data } = serverRows;
   const storedRows = await database
-    .select()
+    .select({ tripId, table: serverRows.table, rowId, editId, editedBy, data })
     .from(serverRows)
     .where(matchRows(serverRows, table, selection));
   const entries = await database
@@ -90,10 +91,21 @@ export async function upsertServerRows(transaction: Queryable, rows: ServerRow[]
           version: sql`excluded.version`,
           editId: sql`excluded.edit_id`,
           editedBy: sql`excluded.edited_by`,
+          replacedEditIds: sql`iif(
+            excluded.edit_id = edit_id, replaced_edit_ids, json_insert(replaced_edit_ids, '$[#]', edit_id))`,
           data: sql`excluded.data`,
         },
         setWhere: sql`excluded.version > ${serverRows.version}`,
       });
+  }
+}
+
+/** Deletes the version 0 copy of each of `keys`, where there is one. */
+export async function deleteUnconfirmedRows(transaction: Queryable, keys: RowKey[]): Promise<void> {
+  for (const { tripId, table, rowId } of keys) {
+    await transaction
+      .delete(serverRows)
+      .where(and(matchRows(serverRows, table, { tripId, rowIds: [rowId] }), eq(serverRows.version, 0)));
   }
 }
 

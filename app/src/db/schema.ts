@@ -16,11 +16,17 @@ const rowColumns = {
   data: text('data', { mode: 'json' }).$type<RowData>().notNull(),
 };
 
+const serverCopyColumns = {
+  ...rowColumns,
+  editedBy: text('edited_by'),
+  /** The edits that this phone saw the server replace. After a restore they identify an outdated copy. */
+  replacedEditIds: text('replaced_edit_ids', { mode: 'json' }).$type<string[]>().notNull().default([]),
+};
+
 /** The server's copy of each row. Version 0 marks a copy that the server has not confirmed. */
 export const serverRows = sqliteTable('server_rows', {
-  ...rowColumns,
+  ...serverCopyColumns,
   version: integer('version').notNull(),
-  editedBy: text('edited_by'),
 });
 
 /** Unsent edits in order. `editId` is the entry's id. */
@@ -41,7 +47,7 @@ export const decisions = sqliteTable('decisions', {
 });
 
 /** The rows held when the server was restored from a backup, until each is confirmed or resent. */
-export const restoreCandidates = sqliteTable('restore_candidates', rowColumns);
+export const restoreCandidates = sqliteTable('restore_candidates', serverCopyColumns);
 
 /** Holds one row. */
 export const syncState = sqliteTable('sync_state', {

@@ -3,6 +3,7 @@ import type { RateKey } from '@waypurse/core/rates/expenseRate';
 
 import type { AccountContext, DataChange } from './accountContext';
 import { Database } from '../db/database';
+import { MIGRATIONS } from '../db/migrations';
 import type { ServicePlatform } from '../platform/servicePlatform';
 import { ApiClient, emptyReplySchema } from './api/apiClient';
 import { ignoreRequestError } from './api/requestError';
@@ -40,7 +41,7 @@ export async function openAccount(
   observer: AccountObserver,
 ): Promise<OpenAccount> {
   const databaseFileName = `waypurse-${userId}.db`;
-  const database = await Database.open(await platform.sqlite.openDatabase(databaseFileName));
+  const database = await Database.open(await platform.sqlite.openDatabase(databaseFileName), MIGRATIONS);
   const requests = new AbortController();
   const context: AccountContext = {
     userId,

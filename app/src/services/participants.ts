@@ -5,10 +5,12 @@ import { createGuestContent } from '@waypurse/core/wire/participantRow';
 import { memberResponseSchema, travellerResponseSchema } from '@waypurse/core/wire/sharing';
 
 import type { AccountContext } from './accountContext';
+import { isRequestError } from './api/requestError';
 import { commitEdits, type Revision, type RowEdit } from './edits';
 import { updateExpenses } from './expenses';
 import type { Ledger, Tracked } from './ledger';
 import { checkLimit, RuleViolation } from './ruleViolation';
+import { deleteTripData, readRow } from '../db/rows';
 import type { SyncLoop } from './sync/syncLoop';
 
 type SyncingAccount = AccountContext & { syncLoop: Pick<SyncLoop, 'syncNow'> };
@@ -102,8 +104,25 @@ export async function addMember(
 }
 
 /** Removes a member, or leaves the trip when `participantId` is the user's own. */
-export function removeMember(account: SyncingAccount, tripId: string, participantId: string): Promise<void> {
-  return sendBetweenSyncs(account, () => account.api.delete(`/trips/${tripId}/members/${participantId}`));
+export async function removeMember(
+  account: SyncingAccount,
+  tripId: string,
+  participantId: string,
+): Promise<void> {
+  const { api, database, userId } = account;
+  const participant = await database.read((queryable) =>
+    readRow(queryable, { tripId, table: 'participants', rowId: participantId }),
+  );
+  await sendBetweenSyncs(account, async () => {
+    try {
+      await api.delete(`/trips/${tripId}/members/${participantId}`);
+    } catch (error) {
+      if (participant?.data.user_id !== userId || !isRequestError(error, 'trip_not_found')) throw error;
+      // The membership has ended already, or a restore lost it and no pull will report the trip gone.
+      await database.write((transaction) => deleteTripData(transaction, [tripId]));
+      await account.publishChange({ tripIds: [tripId] });
+    }
+  });
 }
 
 export function listEqualSplitsWithout(ledger: Ledger, participantId: string): Tracked<Expense>[] {

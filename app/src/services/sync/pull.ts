@@ -7,7 +7,6 @@ import { deleteTripData, type RowKey, upsertServerRows } from '../../db/rows';
 import { readSyncState, type SyncState, writeSyncState } from '../../db/syncState';
 import type { AccountContext } from '../accountContext';
 import { closeSettledConflicts } from '../decisions';
-import { requeueLostRows } from './restoreRecovery';
 import { toServerRow } from './wireRows';
 
 /** An idle poll writes to disk only when its state is this old, or the clock offset has moved this far. */
@@ -59,14 +58,10 @@ export async function pullChanges(account: AccountContext): Promise<void> {
     hasMore = page.has_more;
     if (!needsWrite(storedState, state)) return;
 
-    const { pulledRows, requeuedRows } = await database.write(async (transaction) => {
+    const rows = await database.write(async (transaction) => {
       await writeSyncState(transaction, state);
-      return {
-        pulledRows: await applyPage(transaction, page, storedState.epoch),
-        requeuedRows: page.has_more ? [] : await requeueLostRows(transaction, account.userId),
-      };
+      return applyPage(transaction, page, storedState.epoch);
     });
-    await account.publishChange({ rows: [...pulledRows, ...requeuedRows], tripIds: page.gone });
-    if (requeuedRows.length > 0) account.requestSync();
+    await account.publishChange({ rows, tripIds: page.gone });
   }
 }

@@ -3,9 +3,9 @@ import { type EntryResult, pushResponseSchema } from '@waypurse/core/wire/sync';
 
 import { toServerRow, toWireEntry } from './wireRows';
 import type { Queryable } from '../../db/database';
-import { deleteDecisions, insertDecisions, readUnreportedEditIds } from '../../db/decisions';
-import { deleteEntries, incrementAttempts, type OutboxEntry, readOldestEntries } from '../../db/outbox';
-import { deleteTripData, upsertServerRows } from '../../db/rows';
+import { closeDecisions, deleteDecisions, insertDecisions, readUnreportedEditIds } from '../../db/decisions';
+import { deleteEntries, incrementAttempts, type OutboxEntry, readSendableEntries } from '../../db/outbox';
+import { deleteTripData, deleteUnconfirmedRows, upsertServerRows } from '../../db/rows';
 import { readSyncState } from '../../db/syncState';
 import type { AccountContext } from '../accountContext';
 import { emptyReplySchema } from '../api/apiClient';
@@ -45,6 +45,11 @@ async function applyResults(transaction: Queryable, answered: AnsweredEntry[]): 
     transaction,
     answered.flatMap(({ result }) => (result.row ? toServerRow(result.row) : [])),
   );
+  // A row that was resent after a restore, and that the server did not store, must stop counting here too.
+  await deleteUnconfirmedRows(
+    transaction,
+    answered.filter(({ result }) => !result.row).map(({ entry }) => entry),
+  );
   await deleteTripData(
     transaction,
     answered.filter(isTripDeletion).map(({ entry }) => entry.tripId),
@@ -58,7 +63,7 @@ async function applyResults(transaction: Queryable, answered: AnsweredEntry[]): 
       ),
   );
   // An edit that a later one was built upon lives on in that edit, whatever its own result was.
-  await deleteDecisions(
+  await closeDecisions(
     transaction,
     answered.flatMap(({ entry }) => entry.baseEditId ?? []),
   );
@@ -94,7 +99,7 @@ async function pushBatch(account: AccountContext, batch: OutboxEntry[]): Promise
 export async function pushOutbox(account: AccountContext): Promise<void> {
   while (true) {
     const entries = await account.database.read((database) =>
-      readOldestEntries(database, LIMITS.entriesPerPush),
+      readSendableEntries(database, LIMITS.entriesPerPush),
     );
     if (entries.length === 0) return;
     await pushBatch(account, limitBatchSize(entries));
