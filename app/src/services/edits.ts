@@ -70,7 +70,8 @@ export async function commitEdits(
     if (options.decisionId) await closeDecisions(transaction, [options.decisionId]);
     await options.writeLocalData?.(transaction);
   });
-  await account.publishChange({ rows: entries });
+  // The edits are saved, and reporting a failure would make the user save them twice. The push publishes them again.
+  await account.publishChange({ rows: entries }).catch(() => undefined);
   account.requestSync();
   return entries.map(getRevision);
 }

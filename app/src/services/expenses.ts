@@ -4,9 +4,9 @@ import { LIMITS } from '@waypurse/core/limits';
 import { encodeExpense } from '@waypurse/core/wire/expenseRow';
 
 import type { AccountContext } from './accountContext';
-import { commitEdits, type Revision, type RowEdit } from './edits';
+import { commitEdits, estimateServerTime, type Revision, type RowEdit } from './edits';
 import type { Ledger, Tracked } from './ledger';
-import { type ReceiptImage, storeReceiptImage } from './receiptImages';
+import { discardReceiptImage, type ReceiptImage, storeReceiptImage } from './receiptImages';
 import { checkLimit } from './ruleViolation';
 import { deleteReceiptReference, writeReceiptReference } from '../db/receipts';
 import type { TripPreferences } from '../db/schema';
@@ -38,7 +38,7 @@ export async function saveExpense(
   const tripId = ledger.trip.id;
   const expenseId = original?.id ?? rejection?.rowId ?? platform.generateId();
   const createdBy = original?.createdBy ?? userId;
-  const createdAt = original?.createdAt ?? new Date(platform.getTime()).toISOString();
+  const createdAt = original?.createdAt ?? new Date(await estimateServerTime(account)).toISOString();
 
   const expenses = divideExpense(fields).map((part, index) =>
     buildExpense({ ...part, id: index === 0 ? expenseId : platform.generateId(), createdBy, createdAt }),
@@ -64,12 +64,15 @@ export async function saveExpense(
       if (path) await writeReceiptReference(transaction, { tripId, expenseId, path });
       else if (receipt === null) await deleteReceiptReference(transaction, expenseId);
     },
+  }).catch(async (error: unknown) => {
+    // Each retry copies the image again, which would use up what space a nearly full disk has left.
+    if (path && receipt?.kind === 'picked') await discardReceiptImage(account, path);
+    throw error;
   });
 
   const previousPath = ledger.receiptPaths.get(expenseId);
-  // The expense is saved at this point. A file that cannot be deleted now is collected at the next start.
   if (previousPath && path !== undefined && path !== previousPath)
-    await platform.files.deleteFile(previousPath).catch(() => undefined);
+    await discardReceiptImage(account, previousPath);
   return expenses;
 }
 

@@ -22,6 +22,11 @@ export async function storeReceiptImage(
   return path;
 }
 
+/** Never fails: a file that cannot be deleted now is collected at the next start. */
+export async function discardReceiptImage({ platform }: AccountContext, path: string): Promise<void> {
+  await platform.files.deleteFile(path).catch(() => undefined);
+}
+
 export async function deleteReceiptImages(
   files: FileStorage,
   userId: string,

@@ -38,18 +38,19 @@ export async function loadSession({
   return sessionSchema.safeParse({ token, user: JSON.parse(user ?? 'null') }).data ?? null;
 }
 
+/** The user is written last and removed first, so a kill in between never pairs it with another account's token. */
 export async function storeSession(
   { secureStorage, settingsStorage }: ServicePlatform,
   session: Session,
 ): Promise<void> {
-  await settingsStorage.setItem(USER_KEY, JSON.stringify(session.user));
   await secureStorage.setItem(TOKEN_KEY, session.token);
+  await settingsStorage.setItem(USER_KEY, JSON.stringify(session.user));
   await secureStorage.removeItem(CODE_REQUEST_KEY);
 }
 
 export async function clearSession({ secureStorage, settingsStorage }: ServicePlatform): Promise<void> {
-  await secureStorage.removeItem(TOKEN_KEY);
   await settingsStorage.removeItem(USER_KEY);
+  await secureStorage.removeItem(TOKEN_KEY);
 }
 
 export function signUp({ http }: ServicePlatform, request: SignUpRequest): Promise<Session> {

@@ -1,4 +1,5 @@
 import type { Settlement, Transfer } from '@waypurse/core/ledger/types';
+import { LIMITS } from '@waypurse/core/limits';
 import { type Balance, computeBalances } from '@waypurse/core/splits/balances';
 import { deriveSettlementId, suggestTransfers } from '@waypurse/core/splits/transfers';
 import { encodeSettlement } from '@waypurse/core/wire/settlementRow';
@@ -6,6 +7,7 @@ import { encodeSettlement } from '@waypurse/core/wire/settlementRow';
 import type { AccountContext } from './accountContext';
 import { commitEdits, createStamp, estimateServerTime, getRevision } from './edits';
 import type { Ledger, Tracked } from './ledger';
+import { checkLimit } from './ruleViolation';
 import { readRow } from '../db/rows';
 
 export async function recordSettlement(
@@ -14,6 +16,7 @@ export async function recordSettlement(
   transfer: Transfer,
   decisionId?: string,
 ): Promise<void> {
+  checkLimit('expense_limit', settlements.length + 1, LIMITS.expensesPerTrip);
   const key = {
     tripId: trip.id,
     table: 'settlements',

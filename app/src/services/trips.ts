@@ -7,12 +7,22 @@ import type { AccountContext } from './accountContext';
 import { commitEdits, type Revision, type RowEdit } from './edits';
 import { type Ledger, readTrips, type Tracked } from './ledger';
 import { checkLimit } from './ruleViolation';
+import { readOpenDecisions } from '../db/decisions';
 import { upsertServerRows } from '../db/rows';
 import type { TripPreferences } from '../db/schema';
 import { mergeTripPreferences } from '../db/tripPreferences';
 
 function toTripEdit(trip: Trip, base: Revision | null): RowEdit {
   return { tripId: trip.id, table: 'trips', rowId: trip.id, content: encodeTrip(trip), base };
+}
+
+/** Whether the decision is about a trip that was deleted or left. The server never accepts its id again. */
+async function isForGoneTrip({ database }: AccountContext, decisionId: string | undefined): Promise<boolean> {
+  const decision = (await database.read(readOpenDecisions)).find(({ editId }) => editId === decisionId);
+  if (!decision) return false;
+  return (
+    decision.kind !== 'rejected' || decision.reason === 'trip_deleted' || decision.reason === 'not_member'
+  );
 }
 
 /** Creates a trip and returns its id. A `rejected` creation keeps its ids, which its other entries name. */
@@ -25,11 +35,12 @@ export async function createTrip(
   const { database, platform, userId } = account;
   checkLimit('trip_limit', (await database.read(readTrips)).length + 1, LIMITS.tripsPerAccount);
 
+  const retriedTrip = rejected && !(await isForGoneTrip(account, rejected.decisionId)) ? rejected : null;
   const trip = {
     ...fields,
-    id: rejected?.id ?? platform.generateId(),
+    id: retriedTrip?.id ?? platform.generateId(),
     ownerId: userId,
-    ownerParticipantId: rejected?.ownerParticipantId ?? platform.generateId(),
+    ownerParticipantId: retriedTrip?.ownerParticipantId ?? platform.generateId(),
   };
   // The server creates the owner's participant. A version 0 copy lets expenses name it until then.
   const owner = {

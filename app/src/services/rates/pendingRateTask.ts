@@ -18,9 +18,10 @@ export function createPendingRateTask(
     const keys = await account.database.read(readPendingRateKeys);
     const statuses: RateLookup['status'][] = [];
     for (const key of keys) {
+      if (signal.aborted) break;
       statuses.push((await rates.lookUpRate(key)).status);
-      if (signal.aborted) return false;
     }
+    if (signal.aborted) return false;
 
     onUnsupported(keys.filter((_, index) => statuses[index] === 'unsupported'));
     if (statuses.includes('live')) account.requestSync();
