@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { createApiClient } from '../../support/apiClient';
 import {
   type Account,
+  buildSignUpRequest,
   createAccount,
   createUnverifiedAccount,
   generateEmail,
@@ -185,8 +186,6 @@ describe('across two servers, an address gets', () => {
   test.each(['known', 'unknown'])('10 mails an hour when it is %s', async (addressKind) => {
     const clients = [client, createApiClient((await startSecondServer(server)).url)];
     const { user } = await createAccount(server);
-    await takeMail(server, user.email, 'verify');
-    clock.advanceMinutes(60);
     const email = addressKind === 'known' ? user.email : generateEmail();
 
     const responses = await repeatConcurrently(12, (index) =>
@@ -228,7 +227,18 @@ test('sign-up succeeds for an address whose mail quota is used up', async () => 
   const email = generateEmail();
   await repeatConcurrently(10, () => client.post('/auth/magic-link', { email }));
 
-  const request = { email, password: PASSWORD, display_name: 'Alex', home_currency: 'EUR' };
+  expect((await client.post('/auth/signup', buildSignUpRequest({ email }))).status).toBe(200);
+});
 
-  expect((await client.post('/auth/signup', request)).status).toBe(200);
+test('a background job deletes only the expired codes and quota records', async () => {
+  await client.post('/auth/reset', { email: generateEmail() });
+  await server.context.tasks.waitUntilIdle();
+  clock.advanceMinutes(24 * 60);
+  const email = generateEmail();
+  await client.post('/auth/reset', { email });
+
+  await (await startSecondServer(server)).context.tasks.waitUntilIdle();
+
+  expect(await queryDatabase(server, 'select email from mail_codes')).toEqual([{ email }]);
+  expect(await queryDatabase(server, 'select id from quota_events')).toHaveLength(1);
 });

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 
 import { createApiClient } from '../../support/apiClient';
-import { createAccount, generateEmail, openAccount, PASSWORD } from '../support/accounts';
+import { buildSignUpRequest, createAccount, generateEmail, openAccount, PASSWORD } from '../support/accounts';
 import { createTestClock } from '../support/clock';
 import { expectError } from '../support/errors';
 import { countStatuses, repeatConcurrently } from '../support/repeat';
@@ -12,8 +12,7 @@ const server = await startSuiteServer({ getNow: clock.getNow });
 const client = createApiClient(server.url);
 
 function signUp(fields: object = {}) {
-  const defaults = { email: generateEmail(), password: PASSWORD, display_name: 'Alex', home_currency: 'EUR' };
-  return client.post('/auth/signup', { ...defaults, ...fields });
+  return client.post('/auth/signup', buildSignUpRequest(fields));
 }
 
 function logIn(email: string, password = PASSWORD) {

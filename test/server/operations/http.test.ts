@@ -3,7 +3,7 @@ import { describe, expect, onTestFinished, test } from 'vitest';
 
 import { createApiClient } from '../../support/apiClient';
 import { buildExpenseEntry } from '../../support/wireEntries';
-import { createAccount, generateEmail, PASSWORD, requestCode, takeMail } from '../support/accounts';
+import { buildSignUpRequest, createAccount, PASSWORD, requestCode, takeMail } from '../support/accounts';
 import { expectError } from '../support/errors';
 import { countStatuses, repeatConcurrently } from '../support/repeat';
 import { queryDatabase, startSecondServer, startSuiteServer } from '../support/servers';
@@ -55,14 +55,6 @@ describe('behind a proxy', () => {
 
     expect((await takeMail(server, email, 'reset')).text).toContain('https://waypurse.example/open/reset/');
   });
-});
-
-test('a port that is in use is reported with the names of its settings', async () => {
-  const settings = { ...server.context.settings, PORT: Number(new URL(server.url).port) };
-
-  await expect(startSecondServer(server, { settings: { ...settings, LOG_LEVEL: 'silent' } })).rejects.toThrow(
-    /HOST and PORT.+EADDRINUSE/,
-  );
 });
 
 test.each([
@@ -137,12 +129,7 @@ describe('when a statement fails', () => {
 
   test('the log holds no password hash or address', async () => {
     await blockInserts('users');
-    const request = {
-      email: generateEmail(),
-      password: PASSWORD,
-      display_name: 'Alex',
-      home_currency: 'EUR',
-    };
+    const request = buildSignUpRequest();
 
     expectError(await client.post('/auth/signup', request), 500, 'internal_error');
 

@@ -120,6 +120,11 @@ describe.each(BAD_REPLIES)('a bad reply (%s)', (fault) => {
 });
 
 describe('a bank that never replies', () => {
+  /** Polls in real time, because `vi.waitFor` would advance the fake timers. */
+  async function waitForRequest(bank: { requestedFiles: string[] }, file: string) {
+    while (!bank.requestedFiles.join().includes(file)) await sleep(5);
+  }
+
   test.each([
     { bank: 'ecb', file: 'hist.zip', expected: { status: 503 } },
     { bank: 'bdi', file: '2026-02-11', expected: { status: 200, body: { partial: true } } },
@@ -130,10 +135,26 @@ describe('a bank that never replies', () => {
     vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'], shouldClearNativeTimers: true });
 
     const response = getRates('2026-02-11');
-    while (!banks[bank].requestedFiles.join().includes(file)) await sleep(5);
+    await waitForRequest(banks[bank], file);
     vi.advanceTimersByTime(7000);
 
     expect(await response).toMatchObject(expected);
+  });
+
+  test('delays a lookup that tries two of its files by 9 s in all', async () => {
+    const { getRates, banks, clock, waitForTasks } = await startScenario();
+    await waitForTasks();
+    Object.assign(banks.ecb, { fault: 'timeout', requestedFiles: [] });
+    clock.advanceMinutes(24 * 60);
+    vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'], shouldClearNativeTimers: true });
+
+    const response = getRates(TODAY);
+    await waitForRequest(banks.ecb, 'hist-90d.xml');
+    vi.advanceTimersByTime(7000);
+    await waitForRequest(banks.ecb, 'hist.zip');
+    vi.advanceTimersByTime(2000);
+
+    expectError(await response, 503, 'rates_unavailable');
   });
 });
 

@@ -1,11 +1,8 @@
-import { generateShareId } from '@waypurse/server/accounts/secrets';
-import { createSession } from '@waypurse/server/accounts/sessions';
-import { users } from '@waypurse/server/db/schema';
 import { describe, expect, test } from 'vitest';
 
 import { createApiClient } from '../../support/apiClient';
 import { buildDeleteEntry, buildEditEntry, buildExpenseEntry } from '../../support/wireEntries';
-import { generateEmail, openAccount, PASSWORD } from '../support/accounts';
+import { buildSignUpRequest, createAccount, createUnverifiedAccount } from '../support/accounts';
 import { startSuiteServer } from '../support/servers';
 import { addMember, createSharedTrip, createTrip, pushEntries, removeMember } from '../support/trips';
 
@@ -14,26 +11,15 @@ type Role = (typeof ROLES)[number];
 
 const server = await startSuiteServer();
 
-/** Skips password hashing, which would dominate the run time of this file. */
-async function insertAccount(emailVerified = true) {
-  const { database } = server.context;
-  const profile = { email: generateEmail(), displayName: 'Alex', homeCurrency: 'EUR' };
-  const [user] = await database
-    .insert(users)
-    .values({ ...profile, emailVerified, shareId: generateShareId() })
-    .returning();
-  return openAccount(server, await createSession(database, user!));
-}
-
-const [otherMember, outsider] = await Promise.all([insertAccount(), insertAccount()]);
+const [otherMember, outsider] = await Promise.all([createAccount(server), createAccount(server)]);
 
 async function createScenario(role: Role) {
-  const owner = await insertAccount();
+  const owner = await createAccount(server);
   const trip = await createSharedTrip(owner, otherMember);
   if (role === 'owner') return { trip, caller: owner };
   if (role === 'signed out') return { trip, caller: createApiClient(server.url) };
 
-  const caller = await insertAccount(role !== 'unverified');
+  const caller = await (role === 'unverified' ? createUnverifiedAccount(server) : createAccount(server));
   if (role === 'member') await addMember(owner, trip, caller);
   if (role === 'removed member') await removeMember(owner, trip, await addMember(owner, trip, caller));
   return { trip, caller };
@@ -69,13 +55,15 @@ const EXPECTED_STATUSES = {
   'POST /sync/resolved': SIGNED_IN,
 };
 
+/** These routes change who has access, so each gets a scenario of its own. */
+const ACCESS_CHANGING_ROUTES = /logout|DELETE|members/;
+
+const sharedScenarios = await Promise.all(ROLES.map(createScenario));
+
 /** Builds one body that is well-formed for every route, since routes ignore unlisted fields. */
 function buildRequestBody(): string {
   return JSON.stringify({
-    email: generateEmail(),
-    password: PASSWORD,
-    display_name: 'Robin',
-    home_currency: 'EUR',
+    ...buildSignUpRequest(),
     request_id: 'unknown',
     code: '123456',
     share_id: outsider.user.share_id,
@@ -85,7 +73,9 @@ function buildRequestBody(): string {
 }
 
 async function getRouteStatus(route: string, role: Role): Promise<number> {
-  const { trip, caller } = await createScenario(role);
+  const { trip, caller } = ACCESS_CHANGING_ROUTES.test(route)
+    ? await createScenario(role)
+    : sharedScenarios[ROLES.indexOf(role)]!;
   const [method, pathTemplate] = route.split(' ') as [string, string];
   const path = pathTemplate
     .replace('{purpose}/{code}', 'verify/123456')
@@ -136,7 +126,7 @@ describe.each([
 });
 
 test('an unverified user can keep a trip of their own', async () => {
-  const account = await insertAccount(false);
+  const account = await createUnverifiedAccount(server);
   const trip = await createTrip(account);
 
   expect(await pushEntries(account, [buildExpenseEntry(trip)])).toMatchObject([{ status: 'ok' }]);

@@ -246,6 +246,7 @@ describe('the account', () => {
 
   test('leaves neither its address nor a session when it is deleted', async () => {
     await createSharedTrip(owner, companion);
+    await companion.post('/auth/reset', { email: companion.user.email });
 
     await companion.delete('/account');
 

@@ -1,14 +1,18 @@
 import { randomUUID } from 'node:crypto';
 
+import { hash as hashPassword } from '@node-rs/argon2';
 import type { CodePurpose } from '@waypurse/core/sharing/links';
 import type { Session } from '@waypurse/core/wire/accounts';
-import { vi } from 'vitest';
+import { generateShareId } from '@waypurse/server/accounts/secrets';
+import { createSession } from '@waypurse/server/accounts/sessions';
+import { users } from '@waypurse/server/db/schema';
+import { expect, vi } from 'vitest';
 
 import { createApiClient } from '../../support/apiClient';
 import type { TestServer } from '../../support/testServer';
-import { signUpUnverified, signUpVerified } from '../../support/testUsers';
 
-export { SAMPLE_PASSWORD as PASSWORD } from '../../../dev/samples/accounts';
+export const PASSWORD = 'correct horse battery';
+const PASSWORD_HASH = await hashPassword(PASSWORD);
 
 export function openAccount(server: { url: string }, { user, token }: Session) {
   return { user, token, ...createApiClient(server.url, token) };
@@ -16,12 +20,39 @@ export function openAccount(server: { url: string }, { user, token }: Session) {
 
 export type Account = ReturnType<typeof openAccount>;
 
-export async function createAccount(server: TestServer, name?: string): Promise<Account> {
-  return openAccount(server, await signUpVerified(server, name));
+/** Inserts a signed-in account directly, because hashing a password for each would dominate the run time. */
+export async function createAccount(server: TestServer, displayName = 'Alex'): Promise<Account> {
+  const { database } = server.context;
+  const [user] = await database
+    .insert(users)
+    .values({
+      email: generateEmail(),
+      emailVerified: true,
+      passwordHash: PASSWORD_HASH,
+      displayName,
+      homeCurrency: 'EUR',
+      shareId: generateShareId(),
+    })
+    .returning();
+  return openAccount(server, await createSession(database, user!));
 }
 
-export async function createUnverifiedAccount(server: { url: string }, name?: string): Promise<Account> {
-  return openAccount(server, await signUpUnverified(server, name));
+export function buildSignUpRequest(fields: object = {}) {
+  return {
+    email: generateEmail(),
+    password: PASSWORD,
+    display_name: 'Alex',
+    home_currency: 'EUR',
+    ...fields,
+  };
+}
+
+/** Signs up through the API, which also sends the verification mail. */
+export async function createUnverifiedAccount(server: { url: string }, name = 'Alex'): Promise<Account> {
+  const request = buildSignUpRequest({ display_name: name });
+  const { status, body } = await createApiClient(server.url).post('/auth/signup', request);
+  expect(status, body.message).toBe(200);
+  return openAccount(server, body);
 }
 
 export function generateEmail(): string {

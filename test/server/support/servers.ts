@@ -1,4 +1,4 @@
-import { type ServerOptions, startServer } from '@waypurse/server/startServer';
+import { type RunningServer, type ServerOptions, startServer } from '@waypurse/server/startServer';
 import { afterAll, onTestFinished } from 'vitest';
 
 import { fixedRateFeeds } from '../../../dev/server/fixedRates';
@@ -19,7 +19,7 @@ export async function startSecondServer(server: TestServer, options: Partial<Ser
   return secondServer;
 }
 
-export async function queryDatabase(server: TestServer, statement: string, parameters: unknown[] = []) {
+export async function queryDatabase(server: RunningServer, statement: string, parameters: unknown[] = []) {
   const { rows } = await server.context.database.$client.query(statement, parameters);
   return rows;
 }

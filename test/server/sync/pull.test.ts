@@ -66,6 +66,8 @@ describe('a pull', () => {
   });
 
   test('with nothing new runs one query, authentication included', async () => {
+    // Background jobs share the pool.
+    await server.context.tasks.stop();
     const pool = server.context.database.$client;
     const [connectSpy, querySpy] = [vi.spyOn(pool, 'connect'), vi.spyOn(pool, 'query')];
     onTestFinished(() => void vi.restoreAllMocks());
