@@ -1,5 +1,3 @@
-import 'leaflet/dist/leaflet.css';
-
 import type { MapMarker, MapRegion, MapSurfaceProps } from '@waypurse/app/src/platform/platform';
 import L from 'leaflet';
 import { type ReactElement, useCallback, useEffect, useEffectEvent, useState } from 'react';

@@ -12,19 +12,24 @@ import { forwardLinkToFirstTab } from '../browser/links';
 
 type Startup = { config: PreviewConfig; platform: Platform } | { secondTabMessage: string };
 
-const LOCK_TIMEOUT_MS = 1500;
+/** A page that is being reloaded can still hold the lock for a moment. */
+const LOCK_RETRY_DELAY_MS = 1000;
 
 /** Only one tab of an origin can open the SQLite files. The lock is held until the tab closes. */
-function acquireTabLock(): Promise<boolean> {
+function tryTabLock(): Promise<boolean> {
   return new Promise((resolve) => {
-    navigator.locks
-      .request(
-        'waypurse-database',
-        { signal: AbortSignal.timeout(LOCK_TIMEOUT_MS) },
-        () => new Promise(() => resolve(true)),
-      )
-      .catch(() => resolve(false));
+    void navigator.locks.request(
+      'waypurse-database',
+      { ifAvailable: true },
+      (lock) => new Promise(() => resolve(lock !== null)),
+    );
   });
+}
+
+async function acquireTabLock(): Promise<boolean> {
+  if (await tryTabLock()) return true;
+  await new Promise((resolve) => setTimeout(resolve, LOCK_RETRY_DELAY_MS));
+  return tryTabLock();
 }
 
 async function startPreview(): Promise<Startup> {
@@ -46,6 +51,7 @@ function PreviewContent(): ReactElement {
   if ('secondTabMessage' in result) return <p className="second-tab">{result.secondTabMessage}</p>;
   return (
     <>
+      <link rel="stylesheet" href="/vendor/leaflet.css" />
       <main className="phone">
         <App platform={result.platform} />
       </main>

@@ -22,6 +22,7 @@ const VENDOR_FILES = [
   '@tesseract.js-data/eng/4.0.0_best_int/eng.traineddata.gz',
   'zxing-wasm/reader/zxing_reader.wasm',
   'world-atlas/countries-50m.json',
+  'leaflet/dist/leaflet.css',
 ];
 
 const { resolve: resolveModule } = createRequire(import.meta.url);

@@ -11,8 +11,8 @@ import getPort from 'get-port';
 import { copyVendorFiles, PUBLIC_DIRECTORY, runExpo } from './expoCli';
 import { PREVIEW_CONFIG_PATH, type PreviewConfig } from '../preview/previewConfig';
 import { SAMPLE_ACCOUNTS, SAMPLE_PASSWORD } from '../samples/accounts';
-import { createDatabaseIfMissing, getDatabaseUrl, runStatement } from '../server/databases';
-import { fixedRateFeeds } from '../server/fixedRates';
+import { createDatabaseIfMissing, getDatabaseUrl } from '../server/databases';
+import { deleteFixedRates, fixedRateFeeds, markRatesAsFixed } from '../server/fixedRates';
 import { startInbox } from '../server/inbox';
 import { seedSamples } from '../server/seedSamples';
 
@@ -21,11 +21,6 @@ const PREFERRED_PORTS = { app: 8081, api: 3000, inbox: 1080 };
 async function runDevelopment(shutdownSignal: AbortSignal): Promise<void> {
   const databaseUrl = getDatabaseUrl();
   await createDatabaseIfMissing(databaseUrl);
-  // Stored rates never change, so those of the fixed table would outlive a switch to the banks.
-  await runStatement(
-    databaseUrl,
-    "DO $$ BEGIN IF to_regclass('rate_days') IS NOT NULL THEN TRUNCATE rate_days; END IF; END $$",
-  );
 
   const inbox = await startInbox(PREFERRED_PORTS.inbox);
   const appPort = await getPort({ port: PREFERRED_PORTS.app });
@@ -41,11 +36,13 @@ async function runDevelopment(shutdownSignal: AbortSignal): Promise<void> {
   });
   const usesBanks = process.env.RATES === 'banks' || process.env.ECB_URL !== undefined;
   const feeds = usesBanks ? createBankFeeds(settings.ECB_URL, settings.BDI_URL) : fixedRateFeeds;
+  if (usesBanks) await deleteFixedRates(databaseUrl);
   const server = await startServer({
     settings,
     feeds,
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
   });
+  if (!usesBanks) await markRatesAsFixed(databaseUrl);
   await seedSamples(server);
 
   const previewConfig: PreviewConfig = { apiUrl: server.url, inboxUrl: inbox.webUrl };
@@ -53,7 +50,7 @@ async function runDevelopment(shutdownSignal: AbortSignal): Promise<void> {
   await writeFile(path.join(PUBLIC_DIRECTORY, PREVIEW_CONFIG_PATH), JSON.stringify(previewConfig));
 
   console.log(`
-  Waypurse is running. The first page load takes about half a minute. Ctrl-C stops everything.
+  Waypurse is running. The first page load takes up to a minute. Ctrl-C stops everything.
 
   App      ${appUrl}
   API      ${server.url} (rates from ${usesBanks ? 'the banks' : 'a fixed table'})

@@ -2,6 +2,8 @@ import { listDays, shiftDay } from '@waypurse/core/calendar';
 import { isClosingDay, toFrankfurtDay } from '@waypurse/server/rates/bankCalendar';
 import type { EcbRange, RateFeeds } from '@waypurse/server/rates/rateFeeds';
 
+import { runStatement } from './databases';
+
 /** Round, plausible figures per 1 EUR. They are not the rates of any real day. */
 // prettier-ignore
 const ECB_RATES = {
@@ -29,3 +31,20 @@ export const fixedRateFeeds: RateFeeds = {
   },
   fetchBdiRates: async () => BDI_RATES,
 };
+
+export function markRatesAsFixed(databaseUrl: string): Promise<void> {
+  return runStatement(databaseUrl, "COMMENT ON TABLE rate_days IS 'fixed'");
+}
+
+/** Empties a table marked by `markRatesAsFixed`. Stored rates never change, so they would hide the banks'. */
+export function deleteFixedRates(databaseUrl: string): Promise<void> {
+  return runStatement(
+    databaseUrl,
+    `DO $$ BEGIN
+      IF obj_description(to_regclass('rate_days'), 'pg_class') = 'fixed' THEN
+        TRUNCATE rate_days;
+        COMMENT ON TABLE rate_days IS NULL;
+      END IF;
+    END $$`,
+  );
+}

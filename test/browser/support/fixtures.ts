@@ -44,6 +44,7 @@ function collectProblems(context, apiUrl, problems) {
 
 export const test = base.extend({
   stack: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
     async ({}, provide) => {
       const stack = await startStack();
       await provide(stack);

@@ -32,7 +32,7 @@ function CardText(props: TextProps): ReactElement {
 export function SummaryCard({ ledger, ref }: { ledger: Ledger; ref: Ref<View> }): ReactElement {
   const { t, format } = useI18n();
   const { trip } = ledger;
-  const { spent, phase, dailyAverage, tripDays } = usePace(ledger);
+  const { spent, phase, dailyAverage, tripDays, breakdown } = usePace(ledger);
   const topCategories = rankBySpending(computeCategoryUsage([], ledger.expenses)).slice(
     0,
     TOP_CATEGORY_COUNT,
@@ -67,6 +67,9 @@ export function SummaryCard({ ledger, ref }: { ledger: Ledger; ref: Ref<View> })
               {phase === 'upcoming'
                 ? t('export.spentSoFar')
                 : t('export.perDay', { amount: format.formatMoney(dailyAverage, trip.homeCurrency, spent) })}
+              {phase !== 'upcoming' && breakdown.oneOff > 0 ? (
+                <CardText> {t('export.plusOneOffs')}</CardText>
+              ) : null}
             </CardText>
           </Column>
           <Column gap="sm" style={styles.categories}>

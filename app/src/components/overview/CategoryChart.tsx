@@ -38,10 +38,17 @@ export function CategoryChart({ ledger, usage, onSelectCategory }: CategoryChart
   return (
     <Card>
       <CardHeading title={t('chart.byCategory')} />
-      <Column aria-hidden align="center" justify="center" style={styles.donut}>
+      <Column
+        accessible
+        role="figure"
+        aria-label={t('chart.byCategoryDescription')}
+        align="center"
+        justify="center"
+      >
         <PieChart
           donut
           data={slices.map(({ spent, color }) => ({ value: spent.amount, color: adaptColor(color, theme) }))}
+          onPress={(_slice: unknown, index: number) => onSelectCategory(slices[index]?.key ?? 'other')}
           radius={76}
           innerRadius={52}
           innerCircleColor={theme.colors.card}
@@ -78,4 +85,4 @@ export function CategoryChart({ ledger, usage, onSelectCategory }: CategoryChart
   );
 }
 
-const styles = StyleSheet.create({ donut: { pointerEvents: 'none' }, center: { position: 'absolute' } });
+const styles = StyleSheet.create({ center: { position: 'absolute' } });

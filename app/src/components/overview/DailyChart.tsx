@@ -84,7 +84,7 @@ export function DailyChart({ series, pace, homeCurrency, onSelectDay }: DailyCha
         ) : null}
       </CardHeading>
       <View onLayout={onLayout}>
-        <View aria-hidden style={styles.plot}>
+        <View accessible role="figure" aria-label={t('chart.byDayDescription')} style={styles.plot}>
           {allowance === null ? null : (
             <View
               style={[styles.allowanceLine, { top: getTop(allowance), backgroundColor: colors.outline }]}

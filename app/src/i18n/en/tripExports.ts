@@ -11,6 +11,7 @@ export const tripExports = {
     progress: { pdf: 'Making the report…', csv: 'Making the spreadsheet…' },
     failed: 'The export failed. {{reason}}',
     perDay: '{{amount}} a day',
+    plusOneOffs: 'plus one-offs',
     spentSoFar: 'spent so far',
     nothingSpent: 'Nothing spent yet',
     estimateMark: '≈ includes estimates',

@@ -111,6 +111,8 @@ export const trips = {
     laterDays: 'Later days',
     thousands: '{{value}}k',
     millions: '{{value}}M',
+    byCategoryDescription: 'Chart of the categories listed next',
+    byDayDescription: 'Chart of the days listed next',
     overAllowance: 'Over the allowance',
     dailyCaption: 'In {{currency}}, without one-offs.',
     allowanceCaption: 'The line is the allowance of {{amount}} a day. One-offs are left out.',

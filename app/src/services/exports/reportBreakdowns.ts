@@ -3,7 +3,7 @@ import { computeCurrencyTotals } from '@waypurse/core/ledger/totals';
 import type { MinorUnits } from '@waypurse/core/money/amount';
 
 import { describeBudgetUse } from '../../i18n/describeBudget';
-import { getCategoryInfo, getParticipantName } from '../../i18n/describeLedger';
+import { describeTotal, getCategoryInfo, getParticipantName } from '../../i18n/describeLedger';
 import { describeAverageRate } from '../../i18n/describeRate';
 import { BUDGET_BAR_COLORS, LIGHT_THEME } from '../../theme/tokens';
 import { computeLedgerBalances } from '../settlements';
@@ -46,7 +46,7 @@ export function renderCurrencies(context: ReportContext): Markup | null {
     row.currency,
     describeAverageRate(context, row, homeCurrency),
     format.formatMoney(row.amountLocal, row.currency),
-    formatHomeMoney(context, row.total.amount, row.total.isEstimate),
+    describeTotal(context, row.total, homeCurrency),
   ]);
   const columns = [
     { label: t('field.currency') },

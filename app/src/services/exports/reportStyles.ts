@@ -18,14 +18,16 @@ export function buildReportStyles(fonts: ReportFonts): string {
     h2 { margin: 22px 0 6px; color: ${colors.accent}; font-size: 12px; letter-spacing: 1px; text-transform: uppercase; break-after: avoid; }
     p { margin: 0; }
     section, tr, footer { break-inside: avoid; page-break-inside: avoid; }
-    header { display: flex; gap: 24px; align-items: flex-end; justify-content: space-between; padding: 22px; border-radius: 20px; color: ${colors.onFill}; }
+    header { display: flex; gap: 16px; align-items: center; padding: 22px; border-radius: 20px; color: ${colors.onFill}; }
     header strong { display: block; font-size: 30px; line-height: 1.2; }
-    footer { margin-top: 20px; }
+    footer { margin-top: 20px; break-before: avoid; }
     table { width: 100%; border-collapse: collapse; }
     thead { display: table-header-group; }
     th, td { padding: 5px 6px; border-bottom: 1px solid ${colors.hairline}; text-align: left; vertical-align: top; overflow-wrap: break-word; }
     th { color: ${colors.secondary}; font-size: 11px; }
     svg { display: block; width: 100%; }
+    .emoji { width: 60px; height: 60px; border-radius: 18px; overflow: hidden; background: ${colors.card}; font-size: 30px; line-height: 60px; text-align: center; }
+    .title { flex: 1; }
     .number { text-align: right; white-space: nowrap; }
     .muted { color: ${colors.secondary}; font-size: 11px; }
     .note { white-space: pre-wrap; overflow-wrap: anywhere; }

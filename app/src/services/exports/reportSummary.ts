@@ -30,9 +30,10 @@ export function renderHeader(context: ReportContext): Markup {
   const { t, format, ledger, pace } = context;
   const { trip } = ledger;
   return html`<header style="background: ${trip.color}">
-    <div>
+    <div class="emoji">${trip.emoji}</div>
+    <div class="title">
       <p>${t('report.title')}</p>
-      <h1>${trip.emoji} <bdi>${trip.name}</bdi></h1>
+      <h1><bdi>${trip.name}</bdi></h1>
       <p>
         ${joinParts(format.formatDayRange(trip), t('trips.travellers', { count: ledger.participants.length }), describePhase(context, pace))}
       </p>
