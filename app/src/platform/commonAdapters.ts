@@ -5,6 +5,7 @@ import { getLocales } from 'expo-localization';
 import { v4 as createRandomUuid } from 'uuid';
 
 import { expoSqlite } from './expoSqlite';
+import { selectFormatLocale } from './formatLocale';
 import { createNetInfoMonitor } from './netInfoMonitor';
 import type { Platform } from './platform';
 
@@ -15,14 +16,14 @@ type CommonAdapters = Pick<
 
 /** Creates the adapters whose libraries run on every platform, so each entry point uses the real ones. */
 export function createCommonAdapters(apiUrl: string): CommonAdapters {
-  const [{ languageTag, currencyCode }] = getLocales();
+  const [deviceLocale] = getLocales();
   return {
     http: axios.create({ baseURL: apiUrl }),
     sqlite: expoSqlite,
     settingsStorage: AsyncStorage,
     network: createNetInfoMonitor(apiUrl),
-    locale: languageTag,
-    regionCurrency: currencyCode,
+    locale: selectFormatLocale(deviceLocale),
+    regionCurrency: deviceLocale.currencyCode,
     getTime: () => Date.now(),
     // Hermes has no global `crypto`.
     generateId: () => createRandomUuid({ random: getRandomValues(new Uint8Array(16)) }),

@@ -4,8 +4,9 @@ import { createStore } from 'zustand';
 import type { NetworkMonitor } from './servicePlatform';
 
 export function createNetInfoMonitor(apiUrl: string): NetworkMonitor {
-  // NetInfo checks reachability against Google unless it is given another address.
+  // NetInfo's default check and Android's own both ask Google, which some countries and networks block.
   NetInfo.configure({
+    useNativeReachability: false,
     reachabilityUrl: `${apiUrl}/health`,
     reachabilityTest: async (response) => response.status === 200,
   });

@@ -22,6 +22,8 @@ function AndroidDateDialog(props: DatePickerProps): null {
       mode: 'date',
       onValueChange: (_event, date) => handleSelect(date),
       onDismiss: props.onDismiss,
+      // A dialog that failed to open must unmount, or its field cannot open another.
+      onError: props.onDismiss,
     }),
   );
   useEffect(() => {

@@ -16,14 +16,29 @@ async function saveUprightJpeg({ uri, width }: ImagePickerAsset): Promise<string
   const context = ImageManipulator.manipulate(uri);
   if (width > MAX_IMAGE_WIDTH) context.resize({ width: MAX_IMAGE_WIDTH });
   const image = await context.renderAsync();
-  const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
-  return saved.uri;
+  try {
+    return (await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri;
+  } finally {
+    // A decoded photo holds tens of megabytes until it is released or garbage-collected.
+    image.release();
+    context.release();
+  }
+}
+
+/** Up to Android 9 the camera also asks for storage access, and rejects with this code when that is refused. */
+function isPermissionRejection(error: unknown): boolean {
+  return error instanceof Error && 'code' in error && error.code === 'ERR_USER_REJECTED_PERMISSIONS';
 }
 
 /** The system photo picker needs no permission, so only the camera can be denied. */
 export async function pickImage(source: ImageSource): Promise<ImagePick> {
   if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) return { status: 'denied' };
   const launchPicker = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
-  const asset = (await launchPicker({ mediaTypes: ['images'] })).assets?.[0];
-  return asset ? { status: 'picked', uri: await saveUprightJpeg(asset) } : { status: 'cancelled' };
+  try {
+    const asset = (await launchPicker({ mediaTypes: ['images'] })).assets?.[0];
+    return asset ? { status: 'picked', uri: await saveUprightJpeg(asset) } : { status: 'cancelled' };
+  } catch (error) {
+    if (isPermissionRejection(error)) return { status: 'denied' };
+    throw error;
+  }
 }

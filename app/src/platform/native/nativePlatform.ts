@@ -1,5 +1,4 @@
 import { Asset } from 'expo-asset';
-import Constants from 'expo-constants';
 import { File } from 'expo-file-system';
 import * as Linking from 'expo-linking';
 import * as SecureStore from 'expo-secure-store';
@@ -7,10 +6,11 @@ import * as SecureStore from 'expo-secure-store';
 import { createCommonAdapters } from '../commonAdapters';
 import type { Platform } from '../platform';
 import type { KeyValueStorage, Unsubscribe } from '../servicePlatform';
+import { readBuildConfig } from './buildConfig';
 import { documentFiles } from './documentFiles';
-import { GoogleMapSurface } from './GoogleMapSurface';
 import { pickImage } from './imagePicker';
 import { deviceLocation } from './location';
+import { selectMapSurface } from './mapSurfaces';
 import { systemShareSheet } from './shareSheet';
 import { systemDatePicker } from './SystemDatePicker';
 import { recognizeText } from './textRecognition';
@@ -36,8 +36,7 @@ function subscribeToLinks(listener: (url: string) => void): Unsubscribe {
 }
 
 export function createNativePlatform(): Platform {
-  const apiUrl: unknown = Constants.expoConfig?.extra?.apiUrl;
-  if (typeof apiUrl !== 'string') throw new Error('extra.apiUrl is missing from the app config');
+  const { apiUrl, hasMapsKey } = readBuildConfig();
   return {
     ...createCommonAdapters(apiUrl),
     secureStorage,
@@ -45,7 +44,7 @@ export function createNativePlatform(): Platform {
     location: deviceLocation,
     shareSheet: systemShareSheet,
     datePicker: systemDatePicker,
-    MapSurface: GoogleMapSurface,
+    MapSurface: selectMapSurface(hasMapsKey),
     pickImage,
     recognizeText,
     readAssetAsBase64,

@@ -9,11 +9,11 @@ import type { ShareSheet } from '../platform';
 /** In points. iOS takes the margins from here and Android from the report's `@page` rule. */
 const A4_PAGE = { width: 595, height: 842, margins: { top: 40, right: 40, bottom: 40, left: 40 } };
 
-/** Returns a file in the emptied export directory. The last export stays, since its receiver may read it late. */
+/** Replaces the previous export of the same format. The others stay, since their receivers may read them late. */
 function prepareExportFile(fileName: string): File {
-  const directory = new Directory(Paths.cache, 'exports');
+  const directory = new Directory(Paths.cache, 'exports', Paths.extname(fileName).slice(1));
   if (directory.exists) directory.delete();
-  directory.create();
+  directory.create({ intermediates: true });
   return new File(directory, fileName);
 }
 

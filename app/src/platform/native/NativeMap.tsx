@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
-import MapView, { Marker, PROVIDER_GOOGLE } from 'react-native-maps';
+import MapView, { Marker, type Provider } from 'react-native-maps';
 
 import type { MapMarker, MapSurfaceProps } from '../platform';
 
@@ -28,14 +28,15 @@ function ViewMarker({ marker }: { marker: MapMarker }): ReactElement {
   );
 }
 
-export function GoogleMapSurface({
+export function NativeMap({
+  provider,
   targetRegion,
   markers,
   isDark,
   bottomInset,
   onRegionChange,
   onPress,
-}: MapSurfaceProps): ReactElement {
+}: MapSurfaceProps & { provider: Provider }): ReactElement {
   const mapRef = useRef<MapView>(null);
   const [isReady, setIsReady] = useState(false);
 
@@ -46,7 +47,7 @@ export function GoogleMapSurface({
   return (
     <MapView
       ref={mapRef}
-      provider={PROVIDER_GOOGLE}
+      provider={provider}
       initialRegion={targetRegion}
       userInterfaceStyle={isDark ? 'dark' : 'light'}
       // Padding keeps Google's logo above the tab bar. Android accepts it only once the map is ready.
