@@ -1,4 +1,3 @@
-import { sumBy } from '../collections';
 import type { MinorUnits } from '../money/amount';
 import { type CurrencyCode, getCurrency } from '../money/currencies';
 
@@ -38,11 +37,15 @@ export function createEqualSplit(participantIds: readonly string[]): Split {
   return { mode: 'equal', parts: participantIds.map((participantId) => ({ participantId, weight: 1 })) };
 }
 
+function sumWeights({ parts }: Split): number {
+  return parts.reduce((total, part) => total + part.weight, 0);
+}
+
 /** Returns the weight still to allocate. Negative when the parts exceed the whole. */
 export function computeUnallocatedWeight({ amountLocal, split }: SplitExpense): number {
   if (split.mode === 'equal') return 0;
   const fullWeight = split.mode === 'percent' ? 100 * 10 ** PERCENT_DECIMALS : amountLocal;
-  return fullWeight - sumBy(split.parts, (part) => part.weight);
+  return fullWeight - sumWeights(split);
 }
 
 /** Whether someone has a share and the parts total 100 % or the full amount, within 0.01. */
@@ -70,7 +73,7 @@ export function computeShares(amount: MinorUnits, expense: SplitExpense & { paye
   const payerWeight = split.parts.find((part) => part.participantId === payerId)?.weight ?? 0;
   const unallocatedWeight = computeUnallocatedWeight(expense);
   const payerAdjustment = payerWeight + unallocatedWeight >= 0 ? unallocatedWeight : 0;
-  const totalWeight = sumBy(split.parts, (part) => part.weight) + payerAdjustment;
+  const totalWeight = sumWeights(split) + payerAdjustment;
 
   const shares: Share[] = [];
   let payerAmount = amount;
