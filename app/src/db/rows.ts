@@ -48,27 +48,54 @@ function matchRows(
   );
 }
 
-/** Reads the server's copies overlaid by the newest queued edit of each row. Deleted rows are included. */
-export async function readRows<Table extends TableName>(
+/** A row's columns, with `data` still as JSON text. */
+type RowRecord = [
+  tripId: string,
+  rowId: string,
+  editId: string,
+  editedBy: string | null,
+  isQueued: 0 | 1,
+  data: string,
+];
+
+function* parseRecords<Table extends TableName>(
+  table: Table,
+  records: RowRecord[],
+): Iterable<LocalRow<Table>> {
+  for (const [tripId, rowId, editId, editedBy, isQueued, data] of records)
+    yield { tripId, table, rowId, editId, editedBy, isQueued: isQueued === 1, data: JSON.parse(data) };
+}
+
+/**
+ * Reads the server's copies overlaid by the newest queued edit of each row. Deleted rows are included. Rows are
+ * parsed as they are iterated, because holding thousands of parsed rows at once makes garbage collection slow.
+ */
+export async function iterateRows<Table extends TableName>(
   database: Queryable,
   table: Table,
   selection: RowSelection = {},
-): Promise<LocalRow<Table>[]> {
-  const { tripId, rowId, editId, editedBy, data } = serverRows;
-  const storedRows = await database
-    .select({ tripId, table: serverRows.table, rowId, editId, editedBy, data })
-    .from(serverRows)
-    .where(matchRows(serverRows, table, selection));
-  const entries = await database
-    .select()
-    .from(outbox)
-    .where(matchRows(outbox, table, selection))
-    .orderBy(outbox.sequence);
+): Promise<Iterable<LocalRow<Table>>> {
+  const storedRecords = await database.values<RowRecord>(sql`
+    select trip_id, row_id, edit_id, edited_by, false, data
+    from server_rows where ${matchRows(serverRows, table, selection)}`);
+  const queuedRecords = await database.values<RowRecord>(sql`
+    select trip_id, row_id, edit_id, null, true, data
+    from outbox where ${matchRows(outbox, table, selection)} order by sequence`);
 
-  const rows = new Map<string, LocalRow>();
-  for (const row of storedRows) rows.set(formatRowKey(row), { ...row, isQueued: false });
-  for (const entry of entries) rows.set(formatRowKey(entry), { ...entry, editedBy: null, isQueued: true });
-  return [...rows.values()] as unknown as LocalRow<Table>[];
+  const newestRecords = new Map<string, RowRecord>();
+  for (const record of [...storedRecords, ...queuedRecords]) {
+    const [tripId, rowId] = record;
+    newestRecords.set(formatRowKey({ tripId, table, rowId }), record);
+  }
+  return parseRecords(table, [...newestRecords.values()]);
+}
+
+export async function readRows<Table extends TableName>(
+  database: Queryable,
+  table: Table,
+  selection?: RowSelection,
+): Promise<LocalRow<Table>[]> {
+  return [...(await iterateRows(database, table, selection))];
 }
 
 export async function readRow<Table extends TableName>(

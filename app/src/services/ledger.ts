@@ -14,7 +14,7 @@ import { decodeTrip } from '@waypurse/core/wire/tripRow';
 import { getRevision, type Revision } from './edits';
 import type { Queryable } from '../db/database';
 import { readReceiptReferences } from '../db/receipts';
-import { type LocalRow, readRows, type RowKey } from '../db/rows';
+import { iterateRows, type LocalRow, type RowKey } from '../db/rows';
 import type { TripPreferences } from '../db/schema';
 import { readTripPreferences } from '../db/tripPreferences';
 
@@ -39,14 +39,16 @@ export interface Ledger {
 }
 
 function decodeRows<Table extends TableName, Entity extends object>(
-  rows: LocalRow<Table>[],
+  rows: Iterable<LocalRow<Table>>,
   decode: (id: string, content: ContentByTable[Table]) => Entity,
 ): Tracked<Entity>[] {
-  return rows
-    .filter((row) => !row.data.deleted)
-    .map((row) =>
-      Object.assign(decode(row.rowId, row.data), { revision: getRevision(row), isQueued: row.isQueued }),
-    );
+  const entities: Tracked<Entity>[] = [];
+  for (const row of rows) {
+    if (row.data.deleted) continue;
+    const tracking = { revision: getRevision(row), isQueued: row.isQueued };
+    entities.push(Object.assign(decode(row.rowId, row.data), tracking));
+  }
+  return entities;
 }
 
 function compareNames(left: string, right: string): number {
@@ -54,7 +56,7 @@ function compareNames(left: string, right: string): number {
 }
 
 export async function readTrips(database: Queryable): Promise<Tracked<Trip>[]> {
-  return decodeRows(await readRows(database, 'trips'), decodeTrip);
+  return decodeRows(await iterateRows(database, 'trips'), decodeTrip);
 }
 
 async function readParticipants(
@@ -62,7 +64,7 @@ async function readParticipants(
   tripId: string,
   userId: string,
 ): Promise<Tracked<Participant>[]> {
-  return decodeRows(await readRows(database, 'participants', { tripId }), decodeParticipant).sort(
+  return decodeRows(await iterateRows(database, 'participants', { tripId }), decodeParticipant).sort(
     (left, right) =>
       Number(right.userId === userId) - Number(left.userId === userId) || compareNames(left.name, right.name),
   );
@@ -74,7 +76,7 @@ async function readExpenses(
   categories: CustomCategory[],
   rowIds?: string[],
 ): Promise<Tracked<Expense>[]> {
-  const expenses = decodeRows(await readRows(database, 'expenses', { tripId, rowIds }), decodeExpense);
+  const expenses = decodeRows(await iterateRows(database, 'expenses', { tripId, rowIds }), decodeExpense);
   for (const expense of expenses) expense.category = resolveCategory(expense.category, categories);
   return expenses.sort(compareExpenses);
 }
@@ -95,13 +97,13 @@ async function readWithoutExpenses(
   tripId: string,
   userId: string,
 ): Promise<Omit<Ledger, 'expenses'> | null> {
-  const [trip] = decodeRows(await readRows(database, 'trips', { tripId }), decodeTrip);
+  const [trip] = decodeRows(await iterateRows(database, 'trips', { tripId }), decodeTrip);
   const participants = await readParticipants(database, tripId, userId);
   const self = participants.find((participant) => participant.userId === userId);
   if (!trip || !self) return null;
 
-  const categories = decodeRows(await readRows(database, 'categories', { tripId }), decodeCategory);
-  const settlements = decodeRows(await readRows(database, 'settlements', { tripId }), decodeSettlement);
+  const categories = decodeRows(await iterateRows(database, 'categories', { tripId }), decodeCategory);
+  const settlements = decodeRows(await iterateRows(database, 'settlements', { tripId }), decodeSettlement);
   const categoryBudgets = trip.categoryBudgets.filter(
     ({ category }) => resolveCategory(category, categories) === category,
   );
