@@ -12,8 +12,12 @@ export interface RunReport {
   failure?: string;
 }
 
+let isInterrupted = false;
+process.once('SIGINT', () => {
+  isInterrupted = true;
+});
+
 const cluster = await startCluster();
-process.once('SIGINT', () => void cluster.close().finally(() => process.exit(1)));
 for (const seed of process.argv.slice(2).map(Number)) {
   const report: RunReport = { seed, trace: [], editOutcomes: [] };
   try {
@@ -21,6 +25,8 @@ for (const seed of process.argv.slice(2).map(Number)) {
   } catch (error) {
     report.failure = inspect(error, { depth: 1 });
   }
+  // Ctrl-C also ends the servers, so the interrupted run's failure is not a finding.
+  if (isInterrupted) break;
   process.send?.(report);
 }
 await cluster.close();

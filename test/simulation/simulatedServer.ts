@@ -32,6 +32,7 @@ export class SimulatedServer {
   }
 
   async applyControl(control: ServerControl): Promise<void> {
+    this.exit.signal.throwIfAborted();
     this.child.send(control);
     await this.receiveMessage();
   }
