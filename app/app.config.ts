@@ -29,6 +29,7 @@ export default function createConfig(): ExpoConfig {
     scheme: 'waypurse',
     platforms: ['ios', 'android'],
     orientation: 'portrait',
+    experiments: { reactCompiler: true },
     userInterfaceStyle: 'automatic',
     icon: './assets/icon.png',
     extra: {

@@ -1,3 +1,5 @@
+import { dequal } from 'dequal/lite';
+
 export function sumBy<Item>(items: Iterable<Item>, getValue: (item: Item) => number): number {
   let total = 0;
   for (const item of items) total += getValue(item);
@@ -53,4 +55,9 @@ export function mergeSorted<Item>(
 /** Returns `items` without `item` if it is there, and with it otherwise. */
 export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
   return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
+}
+
+/** Returns `previous` when `next` is deeply equal to it, so that memoized views do not re-render. */
+export function reuseIfEqual<Value>(previous: Value, next: Value): Value {
+  return dequal(previous, next) ? previous : next;
 }

@@ -23,6 +23,12 @@
   overflow: clip;
 }
 
+/* On a phone a covered screen keeps its layout. Under "display: none" lists would measure their rows as empty. */
+.phone [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* A phone draws no scroll bars and no focus ring around a text input. */
 .phone * {
   scrollbar-width: none;

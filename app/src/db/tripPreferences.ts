@@ -1,3 +1,4 @@
+import { dequal } from 'dequal/lite';
 import { eq } from 'drizzle-orm';
 
 import type { Queryable } from './database';
@@ -15,7 +16,9 @@ export async function mergeTripPreferences(
   tripId: string,
   changes: Partial<TripPreferences>,
 ): Promise<void> {
-  const data = { ...(await readTripPreferences(transaction, tripId)), ...changes };
+  const stored = await readTripPreferences(transaction, tripId);
+  const data = { ...stored, ...changes };
+  if (dequal(data, stored)) return;
   await transaction
     .insert(tripPreferences)
     .values({ tripId, data })

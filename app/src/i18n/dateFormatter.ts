@@ -4,7 +4,7 @@ const DATE_STYLES = {
   short: { day: 'numeric', month: 'short' },
   withYear: { day: 'numeric', month: 'short', year: 'numeric' },
   long: { weekday: 'long', day: 'numeric', month: 'long' },
-  weekday: { weekday: 'short' },
+  month: { month: 'short' },
   dayNumber: { day: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
@@ -35,7 +35,10 @@ export function createDateFormatter(locale: string): DateFormatter {
     const isCurrentYear = today.startsWith(year);
     const end = formatDay(endDate, isCurrentYear ? 'short' : 'withYear');
     if (startDate === endDate) return end;
-    const isSameMonth = startDate.slice(0, 7) === endDate.slice(0, 7);
+    // The formatted months are compared too, because the region's calendar may not be Gregorian.
+    const isSameMonth =
+      startDate.slice(0, 7) === endDate.slice(0, 7) &&
+      formatDay(startDate, 'month') === formatDay(endDate, 'month');
     const isDayFirst = end.startsWith(`${formatDay(endDate, 'dayNumber')} `);
     return isSameMonth && isDayFirst
       ? `${formatDay(startDate, 'dayNumber')}–${end}`

@@ -5,15 +5,17 @@ import { en } from './en';
 import { RequestError } from '../services/api/requestError';
 import { RuleViolation } from '../services/ruleViolation';
 
+const DISK_FULL_MESSAGE = /disk is full|no space|enough space|ENOSPC/i;
+const MAX_CAUSE_LENGTH = 160;
+
 function isKeyOf<Messages extends object>(messages: Messages, key: string): key is keyof Messages & string {
   return key in messages;
 }
 
-function isDiskFull(error: unknown): boolean {
-  return (
-    error instanceof Error &&
-    (/disk is full|no space|enough space|ENOSPC/i.test(error.message) || isDiskFull(error.cause))
-  );
+/** Returns the innermost message. drizzle wraps SQLite's error in one that quotes the whole query. */
+function getRootMessage(error: unknown): string {
+  if (!(error instanceof Error)) return String(error);
+  return error.cause === undefined ? error.message : getRootMessage(error.cause);
 }
 
 export function describeRejection(t: TFunction, reason: string): string {
@@ -25,7 +27,10 @@ export function describeError(t: TFunction, error: unknown): string {
   if (error instanceof RuleViolation) return describeRejection(t, error.reason);
   if (error instanceof RequestError)
     return t(`requestError.${isKeyOf(en.requestError, error.code) ? error.code : 'internal_error'}`);
-  return t(isDiskFull(error) ? 'error.diskFull' : 'error.unknown');
+  const cause = getRootMessage(error);
+  return DISK_FULL_MESSAGE.test(cause)
+    ? t('error.diskFull')
+    : t('error.unknown', { cause: cause.slice(0, MAX_CAUSE_LENGTH) });
 }
 
 /** Translates a validation code. `currency` is that of an amount field. */

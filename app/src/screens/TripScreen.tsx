@@ -8,10 +8,9 @@ import { MembersScreen } from './MembersScreen';
 import { OverviewScreen } from './OverviewScreen';
 import { usePolling } from '../components/sync/useSyncTriggers';
 import { LedgerGate } from '../components/trip/LedgerGate';
-import { OpenLedgerContext } from '../components/trip/OpenLedgerContext';
+import { OpenLedgerContext, TabLayout } from '../components/trip/OpenLedgerContext';
 import { TripHeader } from '../components/trip/TripHeader';
 import { TripTabBar } from '../components/trip/TripTabBar';
-import { renderWithErrorBoundary } from '../components/ui/ErrorBoundary';
 import { Screen } from '../components/ui/Screen';
 import type { ScreenProps, TripTabRoutes } from '../navigation/routes';
 import { useAccount } from '../stores/accountHooks';
@@ -36,7 +35,7 @@ export function TripScreen({ route }: ScreenProps<'Trip'>): ReactElement {
   const tabs = (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
-      screenLayout={renderWithErrorBoundary}
+      screenLayout={({ children }) => <TabLayout>{children}</TabLayout>}
       backBehavior="none"
       tabBar={(props) => <TripTabBar {...props} tripId={tripId} />}
     >

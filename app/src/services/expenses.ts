@@ -49,6 +49,7 @@ export async function saveExpense(
     LIMITS.expensesPerTrip,
   );
 
+  const previousPath = ledger.receiptPaths.get(expenseId);
   const path = receipt && (await storeReceiptImage(account, receipt));
   const edits = expenses.map((expense) =>
     toExpenseEdit(tripId, expense, expense.id === original?.id ? original.revision : null),
@@ -62,7 +63,7 @@ export async function saveExpense(
         original ? { cashRates } : { cashRates, lastCurrency: fields.currency },
       );
       if (path) await writeReceiptReference(transaction, { tripId, expenseId, path });
-      else if (receipt === null) await deleteReceiptReference(transaction, expenseId);
+      else if (previousPath && receipt === null) await deleteReceiptReference(transaction, expenseId);
     },
   }).catch(async (error: unknown) => {
     // Each retry copies the image again, which would use up what space a nearly full disk has left.
@@ -70,7 +71,6 @@ export async function saveExpense(
     throw error;
   });
 
-  const previousPath = ledger.receiptPaths.get(expenseId);
   if (previousPath && path !== undefined && path !== previousPath)
     await discardReceiptImage(account, previousPath);
   return expenses;

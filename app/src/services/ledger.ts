@@ -1,4 +1,4 @@
-import { mergeSorted } from '@waypurse/core/collections';
+import { mergeSorted, reuseIfEqual } from '@waypurse/core/collections';
 import { resolveCategory } from '@waypurse/core/ledger/categories';
 import { compareExpenses } from '@waypurse/core/ledger/expense';
 import type { CustomCategory, Expense, Participant, Settlement, Trip } from '@waypurse/core/ledger/types';
@@ -127,6 +127,18 @@ export async function readLedger(
   return ledger && { ...ledger, expenses: await readExpenses(database, tripId, ledger.categories) };
 }
 
+async function refreshExpenses(
+  database: Queryable,
+  ledger: Ledger,
+  expenseIds: string[],
+): Promise<Tracked<Expense>[]> {
+  if (expenseIds.length === 0) return ledger.expenses;
+  const changedIds = new Set(expenseIds);
+  const unchanged = ledger.expenses.filter((expense) => !changedIds.has(expense.id));
+  const changed = await readExpenses(database, ledger.trip.id, ledger.categories, expenseIds);
+  return mergeSorted(unchanged, changed, compareExpenses);
+}
+
 /** Brings `ledger` up to date. Of its expenses only the changed ones are read, so a save costs the same in a large trip. */
 export async function refreshLedger(
   database: Queryable,
@@ -143,12 +155,13 @@ export async function refreshLedger(
     ? { ...ledger, ...(await readLocalData(database, tripId)) }
     : await readWithoutExpenses(database, tripId, userId);
   if (!refreshed) return null;
-  if (expenseIds.length === 0) return { ...refreshed, expenses: ledger.expenses };
-
-  const changedIds = new Set(expenseIds);
-  const unchanged = ledger.expenses.filter((expense) => !changedIds.has(expense.id));
-  const changed = await readExpenses(database, tripId, ledger.categories, expenseIds);
-  return { ...refreshed, expenses: mergeSorted(unchanged, changed, compareExpenses) };
+  return {
+    ...refreshed,
+    trip: reuseIfEqual(ledger.trip, refreshed.trip),
+    participants: reuseIfEqual(ledger.participants, refreshed.participants),
+    categories: ledger.categories,
+    expenses: await refreshExpenses(database, ledger, expenseIds),
+  };
 }
 
 export function isSharedTrip(ledger: Pick<Ledger, 'participants'>): boolean {

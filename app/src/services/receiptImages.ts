@@ -1,7 +1,9 @@
+import { groupBy } from '@waypurse/core/collections';
+
 import type { AccountContext } from './accountContext';
 import { readOpenDecisions } from '../db/decisions';
 import { deleteReceiptReference, readReceiptReferences } from '../db/receipts';
-import { readRows } from '../db/rows';
+import { readRows, type RowCopy } from '../db/rows';
 import type { FileStorage } from '../platform/servicePlatform';
 
 /** An image that was just picked and is still in the system's cache, or one in the account's directory. */
@@ -45,10 +47,11 @@ export async function deleteUnusedReceiptImages({
 }: AccountContext): Promise<void> {
   const usedPaths = await database.write(async (transaction) => {
     const references = await readReceiptReferences(transaction);
-    const expenses = await readRows(transaction, 'expenses', {
-      rowIds: references.map((reference) => reference.expenseId),
-    });
-    const referrers = [...expenses, ...(await readOpenDecisions(transaction))];
+    let referrers: RowCopy[] = await readOpenDecisions(transaction);
+    for (const [tripId, tripReferences] of groupBy(references, (reference) => reference.tripId)) {
+      const rowIds = tripReferences.map((reference) => reference.expenseId);
+      referrers = referrers.concat(await readRows(transaction, 'expenses', { tripId, rowIds }));
+    }
     const usedIds = new Set(referrers.filter((row) => !row.data.deleted).map((row) => row.rowId));
 
     const paths = new Set<string>();

@@ -1,7 +1,6 @@
-import { groupBy } from '@waypurse/core/collections';
+import { groupBy, reuseIfEqual } from '@waypurse/core/collections';
 import type { Trip } from '@waypurse/core/ledger/types';
 import type { RateKey } from '@waypurse/core/rates/expenseRate';
-import { dequal } from 'dequal/lite';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Queryable } from '../db/database';
@@ -40,11 +39,6 @@ const INITIAL_STATE: AccountState = {
   lastSyncedAt: null,
   syncError: null,
 };
-
-/** Keeps the previous reference when nothing changed, so that subscribers do not re-render. */
-function reuseIfEqual<Value>(previous: Value, next: Value): Value {
-  return dequal(previous, next) ? previous : next;
-}
 
 async function readChangedState(
   database: Queryable,

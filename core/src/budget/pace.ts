@@ -39,6 +39,7 @@ export interface Pace {
   daysLeft: number;
   daysUntilStart: number;
   spent: Total;
+  spentBeforeStart: MinorUnits;
   breakdown: PaceBreakdown;
   dailyAverage: MinorUnits;
   projected: MinorUnits;
@@ -125,6 +126,7 @@ export function computePace(trip: BudgetedTrip, expenses: readonly Expense[], to
     daysLeft: tripDays - daysElapsed + 1,
     daysUntilStart: Math.max(countDaysBetween(today, trip.startDate), 0),
     spent: computeTotal(expenses),
+    spentBeforeStart: computeTotal(expenses.filter((expense) => expense.spentOn < trip.startDate)).amount,
     breakdown,
     dailyAverage: multiplyAndDivide(pacedSpending, 1, daysElapsed),
     projected: breakdown.oneOff + Math.max(projectedAtAverage, projectedWithAllSpread),

@@ -2,7 +2,7 @@ import type { DailySpending } from './dailySeries';
 import type { Pace } from './pace';
 
 export interface PaceCurve {
-  /** Evenly spaced over the trip: zero at its start, running totals up to `todayIndex`, then the projection. */
+  /** Evenly spaced over the trip: advance payments, running totals up to `todayIndex`, then the projection. */
   values: number[];
   todayIndex: number;
 }
@@ -17,7 +17,9 @@ export function samplePaceCurve(series: readonly DailySpending[], pace: Pace): P
   const values = Array.from({ length: segmentCount + 1 }, (_, index) => {
     if (index > todayIndex)
       return spent + ((pace.projected - spent) * (index - todayIndex)) / (segmentCount - todayIndex);
-    return series[Math.round((index * series.length) / todayIndex) - 1]?.runningTotal ?? 0;
+    return (
+      series[Math.round((index * series.length) / todayIndex) - 1]?.runningTotal ?? pace.spentBeforeStart
+    );
   });
   return { values, todayIndex };
 }

@@ -64,7 +64,7 @@ export function PaymentSheet({
       toId: getKnownId(initialTransfer?.toId ?? ledger.participants[1]?.id),
       amount:
         initialTransfer?.homeCurrency === homeCurrency
-          ? format.formatAmount(initialTransfer.amount, homeCurrency)
+          ? format.formatEditableAmount(initialTransfer.amount, homeCurrency)
           : '',
     },
   });

@@ -3,6 +3,7 @@ import { MAX_NUMBER_INPUT_LENGTH } from '@waypurse/core/money/numberParser';
 import { type ReactElement, type RefObject, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { useExpenseForm } from './ExpenseFormContext';
 import { FONT_FAMILIES, FONT_SIZES } from '../../theme/tokens';
@@ -70,6 +71,8 @@ export function AmountField({
           selectionColor={colors.accentFill}
           submitBehavior="submit"
           onChangeText={(text) => updateDraft({ amount: { text, typedCurrency: currency } })}
+          // On Android, a keyboard that is already open stays up when the focus moves here.
+          onFocus={() => void KeyboardController.dismiss({ keepFocus: true })}
           onSubmitEditing={onSubmit}
           style={[styles.input, { fontSize, color: colors.text }]}
         />

@@ -1,8 +1,8 @@
 import { parseTravellerLink } from '@waypurse/core/sharing/links';
 import { type BarcodeSettings, CameraView, useCameraPermissions } from 'expo-camera';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AppState, StyleSheet, View } from 'react-native';
 
 import { BLACK, RADII, WHITE } from '../../theme/tokens';
 import { Button } from '../ui/Button';
@@ -23,11 +23,19 @@ interface QrScannerSheetProps {
 
 export function QrScannerSheet({ onScan, onTypeInstead, onClose }: QrScannerSheetProps): ReactElement {
   const { t } = useTranslation();
-  const [permission] = useCameraPermissions({ request: true });
+  const [permission, , refreshPermission] = useCameraPermissions({ request: true });
   // The camera reports a code on every frame, so only a different one is handled.
   const [lastCode, setLastCode] = useState<string | null>(null);
   const lookup = useAction(onScan);
   const isForeignCode = lastCode !== null && parseTravellerLink(lastCode) === null;
+
+  // The user may allow the camera in the system settings and come back.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') void refreshPermission();
+    });
+    return () => subscription.remove();
+  }, [refreshPermission]);
 
   function handleCode({ data }: { data: string }): void {
     if (data === lastCode || lookup.isRunning) return;

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { TripEmoji } from './TripEmoji';
 import { usePace } from './usePace';
+import { useValueWhileFocused } from './useValueWhileFocused';
 import { describeVerdict } from '../../i18n/describeBudget';
 import { joinParts } from '../../i18n/i18n';
 import { useI18n } from '../../i18n/useI18n';
@@ -57,7 +58,7 @@ export function TripCard({ trip }: { trip: Trip }): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
   const today = useToday();
-  const ledger = useLedger(trip.id);
+  const ledger = useValueWhileFocused(useLedger(trip.id));
   const badge = useMeasuredWidth();
 
   // The badge is a sibling laid over the card, because a screen reader cannot reach a button inside a button.

@@ -62,9 +62,15 @@ export function dismissToasts(): void {
   toast.dismiss();
 }
 
+/** The iOS window overlay is off, because it would hide the app from VoiceOver while a toast shows. */
 export function ToastHost(): ReactElement {
   return (
-    <Toaster position="bottom-center" visibleToasts={1} offset={useSafeAreaInsets().bottom + BOTTOM_OFFSET} />
+    <Toaster
+      position="bottom-center"
+      fullWindowOverlay={false}
+      visibleToasts={1}
+      offset={useSafeAreaInsets().bottom + BOTTOM_OFFSET}
+    />
   );
 }
 

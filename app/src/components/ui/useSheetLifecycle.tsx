@@ -28,6 +28,7 @@ function createContainer(isOpenStore: StoreApi<boolean>): ComponentType<PropsWit
     return (
       <View
         aria-hidden={!isOpen}
+        accessibilityViewIsModal={isOpen}
         style={StyleSheet.absoluteFill}
         pointerEvents={isOpen ? 'box-none' : 'none'}
       >

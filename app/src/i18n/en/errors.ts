@@ -23,7 +23,7 @@ export const errors = {
     crashTitle: 'Something went wrong',
     crashMessage: 'Everything you saved is safe on this phone.',
     diskFull: 'This phone is out of storage. Free some space and try again; what you entered is still here.',
-    unknown: 'This phone couldn’t finish that. Check that it has free storage and try again.',
+    unknown: 'This phone couldn’t finish that. It reported “{{cause}}”. Try again.',
     checkFields: 'Check the fields marked in red.',
     wholeCurrency: '{{name}} amounts are whole numbers. Remove the decimals.',
     currencyDecimals: '{{name}} amounts have {{decimals}} decimals at most.',
