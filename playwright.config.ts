@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import { getChromiumOptions } from './dev/scripts/chromium';
@@ -5,7 +7,7 @@ import { getChromiumOptions } from './dev/scripts/chromium';
 export default defineConfig({
   fullyParallel: true,
   forbidOnly: true,
-  workers: 2,
+  workers: Math.min(availableParallelism(), 4),
   timeout: 120_000,
   expect: { timeout: 10_000 },
   reporter: 'list',

@@ -29,6 +29,11 @@
   visibility: hidden;
 }
 
+/* A phone detaches an inactive tab. In the browser it only lies behind the others, where the keyboard reaches it. */
+.phone [style*='z-index: -1'] > [aria-hidden='true'] {
+  visibility: hidden;
+}
+
 /* A phone draws no scroll bars and no focus ring around a text input. */
 .phone * {
   scrollbar-width: none;

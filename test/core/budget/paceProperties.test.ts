@@ -81,11 +81,15 @@ it('runs out of money after today and within the trip when the budget is between
   );
 });
 
-it('draws a curve from zero through spent to the projection', () => {
+it('draws a curve from the advance payments through spent to the projection', () => {
   assertProperty(
     fc.property(scenarioArbitrary, ({ trip, expenses, today, pace }) => {
       const { values, todayIndex } = samplePaceCurve(computeDailySeries(trip, expenses, today), pace);
-      expect([values[0], values[todayIndex], values.at(-1)]).toEqual([0, pace.spent.amount, pace.projected]);
+      expect([values[0], values[todayIndex], values.at(-1)]).toEqual([
+        pace.spentBeforeStart,
+        pace.spent.amount,
+        pace.projected,
+      ]);
     }),
   );
 });

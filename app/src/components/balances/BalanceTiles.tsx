@@ -60,7 +60,7 @@ export function BalanceTiles({ ledger, balances, isEstimate }: BalanceTilesProps
             onPress={() => setOpenedId(participantId)}
             style={[styles.tile, { flexBasis, backgroundColor: colors[`${tone}Tint`] }]}
           >
-            <Text size="sm" weight="bold" numberOfLines={1}>
+            <Text size="sm" weight="bold" numberOfLines={2} style={styles.name}>
               {joinParts(describeParticipant(t, ledger, participantId), isGuest && t('balances.guest'))}
             </Text>
             <Text size="xs" weight="medium" color={tone}>
@@ -88,6 +88,7 @@ export function BalanceTiles({ ledger, balances, isEstimate }: BalanceTilesProps
 }
 
 const styles = StyleSheet.create({
+  name: { flexGrow: 1 },
   tile: {
     flexGrow: 1,
 

@@ -68,5 +68,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     borderRadius: RADII.row,
   },
-  details: { gap: 6 },
+  details: { rowGap: 6 },
 });

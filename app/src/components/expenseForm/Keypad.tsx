@@ -78,7 +78,7 @@ export function Keypad({ hasWholePrices, keyHeight, onKey, onClear }: KeypadProp
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  keys: { gap: 6 },
+  keys: { rowGap: 6, columnGap: 6 },
   key: {
     flex: 1,
     alignItems: 'center',

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
-import { MAX_CONTENT_WIDTH, SPACING } from '../../theme/tokens';
+import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
 import { createStylesHook } from '../../theme/useTheme';
 
 /** The page: clear of the status bar, and centred on a tablet. `background` is drawn behind it at full size. */
@@ -29,6 +29,8 @@ export function Screen({
     </View>
   );
 }
+
+const HEADER_ACTION_WIDTH = 84;
 
 interface HeaderProps {
   title: string;
@@ -63,15 +65,17 @@ export function FormHeader({ title, children }: HeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
+  // Equal sides keep the title centred.
+  const sideStyle = { flex: 1, minWidth: children ? HEADER_ACTION_WIDTH : MIN_TOUCH_SIZE };
   return (
     <Row style={styles.header}>
-      <Row style={styles.headerSide}>
+      <Row style={sideStyle}>
         <IconButton icon="close" label={t('common.close')} onPress={() => navigation.goBack()} />
       </Row>
       <Text role="heading" weight="bold" numberOfLines={1} shrink>
         {title}
       </Text>
-      <Row justify="flex-end" style={styles.headerSide}>
+      <Row justify="flex-end" style={sideStyle}>
         {children}
       </Row>
     </Row>
@@ -82,5 +86,4 @@ const useStyles = createStylesHook(({ colors }) => ({
   page: { flex: 1, backgroundColor: colors.page },
   content: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   header: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
-  headerSide: { flexGrow: 1, minWidth: 80 },
 }));
