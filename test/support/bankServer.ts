@@ -67,5 +67,3 @@ export async function startBankServer(ecbPublications: PublishedRates[], bdiPubl
 
   return { ecb, bdi, ecbUrl: `http://${host}/ecb`, bdiUrl: `http://${host}/bdi`, close };
 }
-
-export type BankServer = Awaited<ReturnType<typeof startBankServer>>;

@@ -56,5 +56,3 @@ export function spawnServer(environment: ServerEnvironment, command = NODE_COMMA
 
   return { pid: child.pid!, exitCode, getOutput: () => output, waitForUrl, terminate };
 }
-
-export type ServerProcess = ReturnType<typeof spawnServer>;

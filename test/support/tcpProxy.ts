@@ -38,5 +38,3 @@ export async function startTcpProxy(target: NetConnectOpts) {
 
   return { host, beginOutage, endOutage, close };
 }
-
-export type TcpProxy = Awaited<ReturnType<typeof startTcpProxy>>;

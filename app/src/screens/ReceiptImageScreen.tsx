@@ -18,17 +18,23 @@ export function ReceiptImageScreen({ route }: ScreenProps<'ReceiptImage'>): Reac
   const offset = useSharedValue({ x: 0, y: 0 });
 
   const gesture = Gesture.Simultaneous(
-    Gesture.Pinch().onChange(({ scaleChange }) => scale.set(clamp(scale.get() * scaleChange, 1, MAX_SCALE))),
+    Gesture.Pinch().onChange(({ scaleChange }) => {
+      'worklet';
+      scale.set(clamp(scale.get() * scaleChange, 1, MAX_SCALE));
+    }),
     Gesture.Pan()
-      .onChange(({ changeX, changeY }) =>
-        offset.set({ x: offset.get().x + changeX, y: offset.get().y + changeY }),
-      )
+      .onChange(({ changeX, changeY }) => {
+        'worklet';
+        offset.set({ x: offset.get().x + changeX, y: offset.get().y + changeY });
+      })
       .onEnd(() => {
+        'worklet';
         if (scale.get() === 1) offset.set(withTiming({ x: 0, y: 0 }));
       }),
     Gesture.Tap()
       .numberOfTaps(2)
       .onEnd(() => {
+        'worklet';
         offset.set(withTiming({ x: 0, y: 0 }));
         scale.set(withTiming(scale.get() > 1 ? 1 : DOUBLE_TAP_SCALE));
       }),
