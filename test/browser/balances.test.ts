@@ -95,3 +95,12 @@ test('the same payment logged by two people is marked on both rows', async ({ op
   await phone.openTab('Expenses');
   await expect(phone.getControl(/Possible duplicate$/)).toHaveCount(2);
 });
+
+test('looking at another split mode leaves the equal split as it was', async ({ openTrip }) => {
+  const phone = await openTrip({ guestNames: ['Chris'] });
+  await phone.enterExpense({ amount: '50' });
+  await phone.tap(/^Split:/);
+  await phone.tap('Percent', 'radio');
+  await phone.tap('Close');
+  await expect(phone.getControl('Split: Equal · 2')).toBeVisible();
+});

@@ -144,3 +144,32 @@ test('removing a category of the trip moves its expenses to Other', async ({ ope
   await phone.tap('Close');
   await expect(phone.getControl(/^Other 100%/)).toBeVisible();
 });
+
+test('a hardware Backspace on a grouped amount removes one digit', async ({ openTrip, alex }) => {
+  const phone = await openTrip({ expenses: [buildSampleExpense('Villa', '9000')] });
+  await phone.openExpense('Villa');
+  for (const key of ['End', 'Backspace', 'Enter']) await phone.getField('Amount').press(key);
+  await expect.poll(() => fetchServerRows(alex)).toMatchObject([{ amount_local: '900.00' }]);
+});
+
+test('a filter from the Overview survives a switch of tabs', async ({ openTrip }) => {
+  const phone = await openTrip({
+    expenses: [buildSampleExpense('Lunch', '12'), buildSampleExpense('Tram', '3', { category: 'transport' })],
+  });
+  await phone.tap(/^Food 80%/);
+  await phone.openTab('Members');
+  await phone.openTab('Expenses');
+  await expect(phone.getText('1 expense · €12.00')).toBeVisible();
+});
+
+test('a scrolled list returns to a newly logged expense', async ({ openTrip }) => {
+  const phone = await openTrip({
+    expenses: Array.from({ length: 30 }, (_, index) => buildSampleExpense(`Shop ${index}`, '1', { day: 0 })),
+  });
+  await phone.openTab('Expenses');
+  await phone.getControl(/^Shop 29/).hover();
+  await phone.page.mouse.wheel(0, 1000);
+  await expect(phone.getControl(/^Shop 29/)).not.toBeInViewport();
+  await phone.addExpense({ amount: '2', merchant: 'Bakery' });
+  await expect(phone.getControl(/^Bakery/)).toBeInViewport();
+});

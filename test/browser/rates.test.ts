@@ -176,3 +176,13 @@ test('an expense with no rate at all is left out of the total, which says so', a
   await phone.openTab('Expenses');
   await expect(phone.getControl(/^Metro Other ≈\s₽900\.00 Not converted yet Needs a rate/)).toBeVisible();
 });
+
+test('the rate sheet keeps input that was not applied', async ({ openTrip }) => {
+  const phone = await openTrip({ defaultCurrency: 'THB' });
+  await phone.enterExpense({ amount: '730' });
+  await openOwnRate(phone);
+  await phone.fillField('Your rate', '36.5');
+  await phone.tap('Close');
+  await phone.tap(/Live$/);
+  await expect(phone.getField('Your rate')).toHaveValue('36.5');
+});

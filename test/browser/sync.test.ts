@@ -124,3 +124,26 @@ test('a full disk leaves the form open with its input', async ({ openTrip }) => 
   await expect(phone.getText('This phone is out of storage')).toBeVisible();
   await expect(phone.getField('Merchant or item')).toHaveValue('Tram');
 });
+
+test('an open form says when a companion changes its expense', async ({ openTrip, bea }) => {
+  const phone = await openTrip({ expenses: [buildSampleExpense('Dinner', '40')] }, { companion: bea });
+  await phone.openExpense('Dinner');
+  await editOnServer(bea, 'expenses', { amount_local: '50.00' });
+  await expect(phone.getText('just changed on another phone')).toBeVisible();
+});
+
+test('saving an untouched expense keeps a companion’s newer edit', async ({ openTrip, bea }) => {
+  const phone = await openTrip({ expenses: [buildSampleExpense('Dinner', '40')] }, { companion: bea });
+  await phone.openExpense('Dinner');
+  await editOnServer(bea, 'expenses', { amount_local: '50.00' });
+  await phone.saveExpense();
+  await expect(phone.getControl(/^Dinner .* €50\.00$/)).toBeVisible();
+});
+
+test('saving an untouched trip keeps a companion’s newer budget', async ({ openTrip, bea }) => {
+  const phone = await openTrip({}, { companion: bea });
+  await phone.tap('Edit trip');
+  await editOnServer(bea, 'trips', { total_budget: '2000.00' });
+  await phone.tap('Save trip');
+  await expect(phone.getText('of the group’s €2,000')).toBeVisible();
+});

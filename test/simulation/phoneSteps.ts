@@ -23,7 +23,7 @@ export async function startApp(
   phone.account.store.subscribe(({ syncError }) => {
     if (syncError && !(syncError instanceof RequestError)) state.unexpectedErrors.push(syncError);
   });
-  phone.account.resume();
+  phone.account.resumeSync();
 }
 
 export async function restartStoppedApps(state: SimulationState): Promise<void> {

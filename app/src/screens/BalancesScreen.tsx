@@ -100,6 +100,7 @@ export function BalancesScreen(): ReactElement {
         onPress={() => setIsRecordingPayment(true)}
       />
       <SettlementHistory
+        balances={balances}
         ledger={ledger}
         isDisabled={change.isRunning}
         onUndo={(settlement) => change.run(() => undoSettlement(account, ledger.trip.id, settlement))}

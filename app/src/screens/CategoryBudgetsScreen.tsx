@@ -22,10 +22,12 @@ function BudgetEditor({ ledger }: { ledger: Ledger }): ReactElement {
   const account = useAccount();
   const navigation = useNavigation();
   const [original] = useState(ledger.trip);
-  const { form, discardSheet, errorMessage, submit } = useTripForm({
+  const { form, discardSheet, errorMessage, submitForm } = useTripForm({
     initialTrip: original,
     suggestedCategories: [...PRIMARY_CATEGORIES, ...ledger.expenses.map((expense) => expense.category)],
-    saveTrip: (fields) => updateTrip(account, original, fields),
+    async saveTrip(fields, hasChanges) {
+      if (hasChanges) await updateTrip(account, original, fields);
+    },
     onSaved: () => navigation.goBack(),
   });
 
@@ -37,7 +39,7 @@ function BudgetEditor({ ledger }: { ledger: Ledger }): ReactElement {
           <>
             <AllocationSummary form={form} />
             <ErrorNotice message={errorMessage} />
-            <Button label={t('budget.save')} onPress={submit} />
+            <Button label={t('budget.save')} onPress={submitForm} />
           </>
         }
       >

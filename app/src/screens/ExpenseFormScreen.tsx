@@ -1,4 +1,5 @@
 import { countRequiredParts } from '@waypurse/core/money/amount';
+import type { CurrencyCode } from '@waypurse/core/money/currencies';
 import { type ReactElement, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, TextInput } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -17,6 +18,7 @@ import { Column } from '../components/ui/Layout';
 import { FormHeader, Screen } from '../components/ui/Screen';
 import { useI18n } from '../i18n/useI18n';
 import { evaluateDraftAmount, findLatestRate } from '../services/expenseDraft';
+import type { RateDraft } from '../services/rateDraft';
 import { SPACING } from '../theme/tokens';
 
 export function ExpenseFormScreen(): ReactElement {
@@ -25,12 +27,13 @@ export function ExpenseFormScreen(): ReactElement {
   const amountInputRef = useRef<TextInput>(null);
   const scrollViewRef = useRef<ScrollView>(null);
   const [openSheet, setOpenSheet] = useState<'rate' | 'receipt' | null>(null);
+  const [rateDrafts, setRateDrafts] = useState<Record<CurrencyCode, RateDraft>>({});
   const amount = evaluateDraftAmount(draft, format.decimalMark);
   const amountLocal = amount.ok ? amount.value : null;
   const partCount = amountLocal === null ? 1 : countRequiredParts(amountLocal, draft.currency);
   const focusAmount = (): void => amountInputRef.current?.focus();
 
-  function submit(): void {
+  function submitForm(): void {
     // Errors appear under the amount, which a small screen may have scrolled away.
     scrollViewRef.current?.scrollTo({ y: 0 });
     const needsManualRate =
@@ -59,7 +62,7 @@ export function ExpenseFormScreen(): ReactElement {
           contentContainerStyle={styles.fields}
         >
           <Column>
-            <AmountField inputRef={amountInputRef} onSubmit={submit} />
+            <AmountField inputRef={amountInputRef} onSubmit={submitForm} />
             <AmountFeedback />
             {draft.currency === draft.homeCurrency ? null : (
               <RateLine
@@ -85,7 +88,7 @@ export function ExpenseFormScreen(): ReactElement {
         <KeypadPanel
           saveLabel={partCount > 1 ? t('expense.saveInParts', { count: partCount }) : t('common.save')}
           onKeyPress={focusAmount}
-          onSave={submit}
+          onSave={submitForm}
         />
 
         {openSheet === 'rate' ? (
@@ -94,7 +97,12 @@ export function ExpenseFormScreen(): ReactElement {
             amountLocal={amountLocal}
             reference={reference}
             latestTripRate={findLatestRate(ledger, draft.currency)}
-            onApply={updateDraft}
+            unappliedDraft={rateDrafts[draft.currency]}
+            onDraftChange={(rateDraft) => setRateDrafts({ [draft.currency]: rateDraft })}
+            onApply={(changes) => {
+              setRateDrafts({});
+              updateDraft(changes);
+            }}
             onClose={() => setOpenSheet(null)}
           />
         ) : null}

@@ -7,6 +7,7 @@ import { ReceiptImageScreen } from './ReceiptImageScreen';
 import { ReceiptScanScreen } from './ReceiptScanScreen';
 import { ReceiptScreen } from './ReceiptScreen';
 import { ExpenseFormProvider } from '../components/expenseForm/ExpenseFormProvider';
+import { usePolling } from '../components/sync/useSyncTriggers';
 import { LedgerGate } from '../components/trip/LedgerGate';
 import { renderWithErrorBoundary } from '../components/ui/ErrorBoundary';
 import type { ExpenseRoutes, ScreenProps } from '../navigation/routes';
@@ -15,6 +16,7 @@ const Stack = createNativeStackNavigator<ExpenseRoutes>();
 
 /** The expense form and the screens that fill it in, which share one draft. */
 export function ExpenseScreen({ route: { params } }: ScreenProps<'Expense'>): ReactElement {
+  usePolling();
   return (
     <LedgerGate tripId={params.tripId}>
       {(ledger) => (

@@ -92,7 +92,7 @@ export function ExpensesScreen({ route }: BottomTabScreenProps<TripTabRoutes, 'E
         ) : null}
       </Column>
       {matches.length > 0 ? (
-        <ExpenseList ledger={ledger} expenses={matches} />
+        <ExpenseList ledger={ledger} filter={filter} expenses={matches} />
       ) : (
         <TabScrollView>
           <EmptyState

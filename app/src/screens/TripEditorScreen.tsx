@@ -40,9 +40,9 @@ function TripEditor({
   const isLocked = ledger !== undefined && isHomeCurrencyLocked(ledger);
   const initialTrip = rejectedTrip ?? original ?? createDefaultTrip(user.home_currency, today);
 
-  const { form, discardSheet, errorMessage, submit } = useTripForm({
+  const { form, discardSheet, errorMessage, submitForm } = useTripForm({
     initialTrip: isLocked ? { ...initialTrip, homeCurrency: ledger.trip.homeCurrency } : initialTrip,
-    async saveTrip(fields) {
+    async saveTrip(fields, hasChanges) {
       if (!original)
         return createTrip(
           account,
@@ -50,7 +50,7 @@ function TripEditor({
           user.display_name,
           rejectedTrip && { ...rejectedTrip, decisionId: rejectionId },
         );
-      await updateTrip(account, original, fields, rejectionId);
+      if (hasChanges || rejectionId) await updateTrip(account, original, fields, rejectionId);
       return original.id;
     },
     onSaved: (tripId) => (original ? navigation.goBack() : navigation.replace('Trip', { tripId })),
@@ -63,7 +63,7 @@ function TripEditor({
         footer={
           <>
             <ErrorNotice message={errorMessage} />
-            <Button label={t('tripEditor.save')} onPress={submit} />
+            <Button label={t('tripEditor.save')} onPress={submitForm} />
           </>
         }
       >

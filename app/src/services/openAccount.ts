@@ -25,7 +25,7 @@ export interface OpenAccount extends AccountContext {
   rates: RateClient;
   syncLoop: SyncLoop;
   /** Syncs, refreshes the rate cache and retries pending rates. Call it at start and on return to the foreground. */
-  resume(): void;
+  resumeSync(): void;
   retryPendingRates(): void;
   /** Revokes the token, if the server can be reached. */
   revokeToken(): Promise<void>;
@@ -55,14 +55,14 @@ export async function openAccount(
   const rates = new RateClient(context);
   const pendingRateTask = createPendingRateTask(context, rates, observer.onUnsupportedRates);
 
-  function resume(): void {
+  function resumeSync(): void {
     void syncLoop.restart();
     void pendingRateTask.restart();
     void rates.prefetchTable(toLocalDay(platform.getTime()));
   }
 
   const unsubscribe = platform.network.subscribe(() => {
-    if (platform.network.isOnline()) resume();
+    if (platform.network.isOnline()) resumeSync();
   });
 
   async function stopAndClose(): Promise<void> {
@@ -83,7 +83,7 @@ export async function openAccount(
     ...context,
     rates,
     syncLoop,
-    resume,
+    resumeSync,
     close,
     retryPendingRates: () => void pendingRateTask.restart(),
     async revokeToken() {

@@ -65,7 +65,7 @@ async function readChangedState(
   };
 }
 
-/** Opens an account and connects it to a store. The caller starts it with `resume`. */
+/** Opens an account and connects it to a store. The caller starts it with `resumeSync`. */
 export async function openAccountWithStore(
   platform: ServicePlatform,
   userId: string,

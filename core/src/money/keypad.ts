@@ -102,3 +102,25 @@ export function applyKey(
     typedCurrency: hasExcessDecimals ? input.typedCurrency : currency,
   };
 }
+
+/**
+ * Applies a hardware key to text that the app grouped. The grouping is removed first, because deleting the last
+ * digit of "36,000" would otherwise leave "36,00", which reads as 36. A replacement is returned as it is.
+ */
+export function applyTextEdit(groupedText: string, editedText: string, formatter: NumberFormatter): string {
+  const keptLength = Math.min(groupedText.length, editedText.length);
+  let headLength = 0;
+  while (headLength < keptLength && groupedText[headLength] === editedText[headLength]) headLength += 1;
+  const tailStart = editedText.length - (keptLength - headLength);
+  const tail = editedText.slice(tailStart);
+  if (!groupedText.endsWith(tail)) return editedText;
+
+  const groupSeparator = formatter.formatNumber(1_000_000).slice(-4, -3);
+  if (groupSeparator === formatter.formatNumber(0)) return editedText;
+  const removeGrouping = (text: string): string => text.split(groupSeparator).join('');
+  return (
+    removeGrouping(editedText.slice(0, headLength)) +
+    editedText.slice(headLength, tailStart) +
+    removeGrouping(tail)
+  );
+}

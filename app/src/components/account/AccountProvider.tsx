@@ -37,9 +37,9 @@ export function AccountProvider({
   }, [endSession, platform, showBoundary, token, user.id]);
 
   useEffect(() => {
-    account?.resume();
+    account?.resumeSync();
     const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') account?.resume();
+      if (state === 'active') account?.resumeSync();
     });
     return () => subscription.remove();
   }, [account]);

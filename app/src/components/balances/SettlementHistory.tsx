@@ -1,5 +1,7 @@
 import { toLocalDay } from '@waypurse/core/calendar';
+import { isLikelyDuplicateSettlement } from '@waypurse/core/ledger/duplicates';
 import type { Settlement } from '@waypurse/core/ledger/types';
+import type { Balance } from '@waypurse/core/splits/balances';
 import type { ReactElement } from 'react';
 
 import { describeDay } from '../../i18n/describeDay';
@@ -8,20 +10,24 @@ import { useI18n } from '../../i18n/useI18n';
 import type { Ledger, Tracked } from '../../services/ledger';
 import { useToday } from '../../stores/useToday';
 import { RADII, SPACING, SWATCHES } from '../../theme/tokens';
+import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { IconTile } from '../ui/Icon';
+import { Row } from '../ui/Layout';
 import { ListRow } from '../ui/ListRow';
 import { SectionLabel } from '../ui/SectionLabel';
 
 interface SettlementHistoryProps {
   ledger: Ledger;
+  balances: Balance[];
   isDisabled: boolean;
   onUndo(settlement: Tracked<Settlement>): void;
 }
 
 export function SettlementHistory({
   ledger,
+  balances,
   isDisabled,
   onUndo,
 }: SettlementHistoryProps): ReactElement | null {
@@ -35,7 +41,7 @@ export function SettlementHistory({
       {[...ledger.settlements].reverse().map((settlement) => {
         const title = `${describeTransfer(t, ledger, settlement, 'paid')} ${format.formatMoney(settlement.amount, settlement.homeCurrency)}`;
         return (
-          <Card key={settlement.id} style={{ paddingVertical: SPACING.xs, borderRadius: RADII.row }}>
+          <Card key={settlement.id} style={{ gap: 0, paddingVertical: SPACING.xs, borderRadius: RADII.row }}>
             <ListRow
               leading={<IconTile icon="checkmark" color={SWATCHES.green} size={36} />}
               title={title}
@@ -50,6 +56,11 @@ export function SettlementHistory({
                 />
               }
             />
+            {isLikelyDuplicateSettlement(settlement, ledger.settlements, balances) ? (
+              <Row style={{ paddingBottom: SPACING.sm }}>
+                <Badge tone="warning" label={t('expenses.duplicate')} />
+              </Row>
+            ) : null}
           </Card>
         );
       })}

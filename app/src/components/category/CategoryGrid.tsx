@@ -16,7 +16,7 @@ import { Text } from '../ui/Text';
 import { Touchable, type TouchableProps } from '../ui/Touchable';
 
 /** The third column is wider, so that "Accommodation" fits on a small phone. */
-const COLUMN_MIN_WIDTHS = [0, 0, 98, 0];
+const COLUMN_MIN_WIDTHS = [0, 0, 106, 0];
 
 function CategoryTile({
   label,

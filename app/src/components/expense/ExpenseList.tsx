@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { Day } from '@waypurse/core/calendar';
 import { groupBy } from '@waypurse/core/collections';
 import { findLikelyDuplicates } from '@waypurse/core/ledger/duplicates';
+import type { ExpenseFilter } from '@waypurse/core/ledger/filter';
 import { computeTotal } from '@waypurse/core/ledger/totals';
 import type { Expense } from '@waypurse/core/ledger/types';
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { showDeletedToast } from './expenseToasts';
@@ -30,18 +31,20 @@ type ListItem = Day | Tracked<Expense>;
 /** New expenses appear at the top, where the default of holding the scroll position would hide them. */
 const SCROLL_ANCHORING = { disabled: true };
 
-/** `expenses`, newest first, under a heading and total for each day. */
-export function ExpenseList({
-  ledger,
-  expenses,
-}: {
+interface ExpenseListProps {
   ledger: Ledger;
+  filter: ExpenseFilter;
+  /** The expenses that match `filter`, newest first. */
   expenses: Tracked<Expense>[];
-}): ReactElement {
+}
+
+/** Expenses under a heading and total for each day. */
+export function ExpenseList({ ledger, filter, expenses }: ExpenseListProps): ReactElement {
   const i18n = useI18n();
   const account = useAccount();
   const navigation = useNavigation();
   const today = useToday();
+  const listRef = useRef<FlashListRef<ListItem>>(null);
   const paddingBottom = useTabBarInset() + SPACING.lg;
   const refreshControl = useRefreshControl();
   const { id: tripId, homeCurrency } = ledger.trip;
@@ -64,6 +67,16 @@ export function ExpenseList({
     }),
     [account, i18n, navigation, tripId],
   );
+
+  // A new filter, or an expense just logged on this phone, starts the list from its top.
+  const scrollToTop = useEffectEvent(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }));
+  const loggedExpenseId = expenses[0]?.isQueued ? expenses[0].id : null;
+  useEffect(() => {
+    scrollToTop();
+  }, [filter]);
+  useEffect(() => {
+    if (loggedExpenseId) scrollToTop();
+  }, [loggedExpenseId]);
 
   function renderItem({ item }: { item: ListItem }): ReactElement {
     if (typeof item !== 'string') {
@@ -91,6 +104,7 @@ export function ExpenseList({
 
   return (
     <FlashList
+      ref={listRef}
       data={items}
       renderItem={renderItem}
       keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}

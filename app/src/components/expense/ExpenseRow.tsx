@@ -82,7 +82,7 @@ export function ExpenseRow({
   return (
     <View style={styles.card}>
       <Touchable
-        onPress={() => onOpen(expense)}
+        onPress={needsDecision ? openSyncSheet : () => onOpen(expense)}
         style={[styles.content, hasSyncButton ? styles.besideButton : null]}
       >
         <Row gap="md">

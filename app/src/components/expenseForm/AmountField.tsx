@@ -1,11 +1,12 @@
 import { getCurrency } from '@waypurse/core/money/currencies';
+import { applyTextEdit } from '@waypurse/core/money/keypad';
 import { MAX_NUMBER_INPUT_LENGTH } from '@waypurse/core/money/numberParser';
 import { type ReactElement, type RefObject, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { useExpenseForm } from './ExpenseFormContext';
+import { useI18n } from '../../i18n/useI18n';
 import { FONT_FAMILIES, FONT_SIZES } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { CurrencySheet } from '../currency/CurrencySheet';
@@ -27,15 +28,23 @@ export function AmountField({
   inputRef: RefObject<TextInput | null>;
   onSubmit(): void;
 }): ReactElement {
-  const { t } = useTranslation();
+  const { t, format } = useI18n();
   const { colors } = useTheme();
   const { ledger, draft, updateDraft, updateRateKey } = useExpenseForm();
   const { width, onLayout } = useMeasuredWidth();
   const [isChoosingCurrency, setIsChoosingCurrency] = useState(false);
+  const [lastTypedText, setLastTypedText] = useState('');
   const { currency } = draft;
   const visibleText = draft.amount.text || '0';
   const fittedSize = width > 0 ? (width - CURRENCY_CHIP_WIDTH) / estimateWidthInEms(visibleText) : Infinity;
   const fontSize = Math.max(Math.min(fittedSize, FONT_SIZES.amount), MIN_FONT_SIZE);
+
+  function changeText(editedText: string): void {
+    const isGroupedByApp = draft.amount.text !== lastTypedText;
+    const text = isGroupedByApp ? applyTextEdit(draft.amount.text, editedText, format) : editedText;
+    setLastTypedText(text);
+    updateDraft({ amount: { text, typedCurrency: currency } });
+  }
 
   return (
     <Row gap="md" justify="center" onLayout={onLayout}>
@@ -70,7 +79,7 @@ export function AmountField({
           maxLength={MAX_NUMBER_INPUT_LENGTH + 1}
           selectionColor={colors.accentFill}
           submitBehavior="submit"
-          onChangeText={(text) => updateDraft({ amount: { text, typedCurrency: currency } })}
+          onChangeText={changeText}
           // On Android, a keyboard that is already open stays up when the focus moves here.
           onFocus={() => void KeyboardController.dismiss({ keepFocus: true })}
           onSubmitEditing={onSubmit}

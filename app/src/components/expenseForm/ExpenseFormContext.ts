@@ -14,6 +14,8 @@ export interface ExpenseForm {
   /** Includes the looked-up rate. */
   draft: ExpenseDraft;
   reference: ReferenceRate;
+  /** What another phone has done to `original` since the form opened. */
+  remoteChange: 'edited' | 'deleted' | null;
   isSubmitted: boolean;
   errorMessage: string | null;
   updateDraft(changes: Partial<ExpenseDraft>): void;

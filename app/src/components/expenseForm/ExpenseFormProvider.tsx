@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import type { Expense } from '@waypurse/core/ledger/types';
 import {
   applyRateLookup,
   preserveFrozenRate,
@@ -22,7 +23,7 @@ import {
   type ExpenseDraft,
 } from '../../services/expenseDraft';
 import { deleteExpense, saveExpense } from '../../services/expenses';
-import type { Ledger } from '../../services/ledger';
+import type { Ledger, Tracked } from '../../services/ledger';
 import { useAccount } from '../../stores/accountHooks';
 import { showDeletedToast, showSavedToast } from '../expense/expenseToasts';
 import { useReferenceRate } from '../rate/useReferenceRate';
@@ -36,11 +37,18 @@ interface ExpenseFormProviderProps {
   children: ReactNode;
 }
 
+function findRemoteChange(ledger: Ledger, original: Tracked<Expense>): ExpenseForm['remoteChange'] {
+  const current = ledger.expenses.find((expense) => expense.id === original.id);
+  if (!current) return 'deleted';
+  return current.revision.editId === original.revision.editId ? null : 'edited';
+}
+
 export function ExpenseFormProvider({ ledger, params, children }: ExpenseFormProviderProps): ReactElement {
   const i18n = useI18n();
   const { t, format } = i18n;
   const account = useAccount();
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const { initialDraft, original, rejection } = useInitialDraft(ledger, params);
   const [draftWithoutManualRate, setDraftWithoutManualRate] = useState<ExpenseDraft | null>(null);
 
@@ -53,7 +61,8 @@ export function ExpenseFormProvider({ ledger, params, children }: ExpenseFormPro
     control: form.control,
     name: 'draft',
   }).field;
-  const { discardSheet, saveAndLeave } = useDiscardGuard(!dequal(enteredDraft, initialDraft));
+  const hasChanges = !dequal(enteredDraft, initialDraft);
+  const { discardSheet, saveAndLeave } = useDiscardGuard(hasChanges);
 
   const frozenRate = original
     ? preserveFrozenRate(original, { ...enteredDraft, rate: UNKNOWN_RATE })
@@ -105,16 +114,22 @@ export function ExpenseFormProvider({ ledger, params, children }: ExpenseFormPro
     else setDraft(changedDraft);
   }
 
+  // While the form saves or closes, a change to the row is its own.
+  const isEditing = isFocused && !save.isRunning && !deletion.isRunning;
+  // Saving an untouched copy would undo an edit that someone else has made since.
+  const isUntouchedCopy = original !== undefined && !rejection && !hasChanges;
+
   const expenseForm: ExpenseForm = {
     ledger,
     original,
     draft,
     reference,
+    remoteChange: original && isEditing ? findRemoteChange(ledger, original) : null,
     isSubmitted: form.formState.isSubmitted,
     errorMessage: save.errorMessage ?? deletion.errorMessage,
     updateDraft: (changes) => setDraft({ ...form.getValues('draft'), ...changes }),
     updateRateKey,
-    saveExpense: () => void save.run(),
+    saveExpense: () => (isUntouchedCopy ? navigation.goBack() : void save.run()),
     deleteExpense: () => void deletion.run(),
   };
 

@@ -45,16 +45,13 @@ export function AmountFeedback(): ReactElement | null {
 export function FormNotices(): ReactElement {
   const i18n = useI18n();
   const { t, format } = i18n;
-  const { ledger, draft, original, errorMessage, isSubmitted } = useExpenseForm();
+  const { ledger, draft, remoteChange, errorMessage, isSubmitted } = useExpenseForm();
   const amount = evaluateDraftAmount(draft, format.decimalMark);
   const expense = amount.ok ? { ...draft, amountLocal: amount.value } : null;
   const parts = expense
     ? divideEvenly(expense.amountLocal, countRequiredParts(expense.amountLocal, draft.currency))
     : [];
   const excessNoteLength = draft.note.trim().length - LIMITS.noteLength;
-  const current = original && ledger.expenses.find(({ id }) => id === original.id);
-  const hasChangedElsewhere =
-    original !== undefined && !current?.isQueued && current?.revision.editId !== original.revision.editId;
 
   return (
     <>
@@ -74,9 +71,7 @@ export function FormNotices(): ReactElement {
           })}
         />
       ) : null}
-      {hasChangedElsewhere && current ? (
-        <Notice tone="warning" message={t('expense.changedElsewhere')} />
-      ) : null}
+      {remoteChange ? <Notice tone="warning" message={t(`expense.remoteChange.${remoteChange}`)} /> : null}
       {isNearTrip(draft.spentOn, ledger.trip) ? null : (
         <Notice tone="warning" message={t('expense.farFromTrip')} />
       )}

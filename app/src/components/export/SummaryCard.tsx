@@ -32,7 +32,7 @@ function CardText(props: TextProps): ReactElement {
 export function SummaryCard({ ledger, ref }: { ledger: Ledger; ref: Ref<View> }): ReactElement {
   const { t, format } = useI18n();
   const { trip } = ledger;
-  const { spent, phase, dailyAverage, tripDays, breakdown } = usePace(ledger);
+  const { spent, phase, dailyAverage, daysElapsed, tripDays, breakdown } = usePace(ledger);
   const topCategories = rankBySpending(computeCategoryUsage([], ledger.expenses)).slice(
     0,
     TOP_CATEGORY_COUNT,
@@ -56,7 +56,9 @@ export function SummaryCard({ ledger, ref }: { ledger: Ledger; ref: Ref<View> })
           <Column>
             <CardText weight="medium">
               {joinParts(
-                t('common.days', { count: tripDays }),
+                phase === 'active'
+                  ? t('pace.dayOf', { day: daysElapsed, total: tripDays })
+                  : t('common.days', { count: tripDays }),
                 isSharedTrip(ledger) && t('trips.travellers', { count: ledger.participants.length }),
               )}
             </CardText>

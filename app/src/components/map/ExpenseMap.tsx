@@ -56,7 +56,8 @@ export function ExpenseMap({
   // The map refits when the extent of the pins changes, and otherwise stays where the user moved it.
   const fittedRegion = useMemo(() => fitExpenses(expenses), [expenses]);
   const [camera, setCamera] = useState({ fittedRegion, targetRegion: fittedRegion });
-  if (!dequal(camera.fittedRegion, fittedRegion)) setCamera({ fittedRegion, targetRegion: fittedRegion });
+  if (expenses.length > 0 && !dequal(camera.fittedRegion, fittedRegion))
+    setCamera({ fittedRegion, targetRegion: fittedRegion });
   const [visibleRegion, setVisibleRegion] = useState(fittedRegion);
   const moveTo = (region: MapRegion): void => setCamera({ fittedRegion, targetRegion: { ...region } });
 

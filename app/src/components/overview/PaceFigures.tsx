@@ -15,7 +15,12 @@ import { Text } from '../ui/Text';
 export function PaceFigures({ ledger, pace }: { ledger: Ledger; pace: Pace }): ReactElement {
   const i18n = useI18n();
   const [figure, setFigure] = useState<Figure | null>(null);
-  const props = { ledger, pace, formatLocalMoney: useLocalMoney(ledger), onExplain: setFigure };
+  const props = {
+    ledger,
+    pace,
+    formatLocalMoney: useLocalMoney(ledger, pace.spent.isEstimate),
+    onExplain: setFigure,
+  };
   return (
     <>
       <SpendingHero {...props} />

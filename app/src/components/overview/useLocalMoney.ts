@@ -1,4 +1,5 @@
 import type { MinorUnits } from '@waypurse/core/money/amount';
+import { getCurrency } from '@waypurse/core/money/currencies';
 import { convertToLocal } from '@waypurse/core/rates/conversion';
 
 import { useI18n } from '../../i18n/useI18n';
@@ -10,7 +11,7 @@ import { useReferenceRate } from '../rate/useReferenceRate';
 export type LocalMoneyFormatter = (amountHome: MinorUnits) => string | null;
 
 /** Formats a home amount in the currency last used, at the cash rate or today's. Returns null without one. */
-export function useLocalMoney(ledger: Ledger): LocalMoneyFormatter {
+export function useLocalMoney(ledger: Ledger, isEstimate: boolean): LocalMoneyFormatter {
   const { format } = useI18n();
   const key = {
     currency: getLocalCurrency(ledger),
@@ -23,6 +24,12 @@ export function useLocalMoney(ledger: Ledger): LocalMoneyFormatter {
     findCashRate(ledger.preferences.cashRates, key)?.value ??
     reference.rate.value ??
     findLatestRate(ledger, key.currency);
-  return (amountHome) =>
-    isForeign && rate ? format.formatMoney(convertToLocal(amountHome, rate, key), key.currency) : null;
+  const { decimals, hasWholePrices } = getCurrency(key.currency);
+  const roundingStep = hasWholePrices ? 10 ** decimals : 1;
+
+  return (amountHome) => {
+    if (!isForeign || !rate) return null;
+    const amountLocal = Math.round(convertToLocal(amountHome, rate, key) / roundingStep) * roundingStep;
+    return format.formatMoney(amountLocal, key.currency, { isEstimate });
+  };
 }

@@ -35,6 +35,9 @@ interface RateSheetProps {
   reference: RateProgress;
   /** The rate of the trip's latest expense in this currency. */
   latestTripRate: DecimalString | null;
+  /** Input from an earlier visit that was closed without applying it. */
+  unappliedDraft?: RateDraft;
+  onDraftChange(draft: RateDraft): void;
   onApply(changes: Pick<ExpenseDraft, 'rate' | 'cashRates'>): void;
   onClose(): void;
 }
@@ -44,6 +47,8 @@ function RateOptions({
   amountLocal,
   reference,
   latestTripRate,
+  unappliedDraft,
+  onDraftChange,
   onApply,
   onClose,
 }: RateSheetProps): ReactElement {
@@ -52,7 +57,9 @@ function RateOptions({
   const { currency, homeCurrency } = expense;
   const isUnsupported = reference.status === 'unsupported';
   const referenceValue = reference.rate.value;
-  const [draft, setDraft] = useState(() => createRateDraft(expense, amountLocal, isUnsupported, format));
+  const [draft, setDraft] = useState(
+    () => unappliedDraft ?? createRateDraft(expense, amountLocal, isUnsupported, format),
+  );
   const [isSubmitted, setIsSubmitted] = useState(false);
 
   const parsed =
@@ -65,7 +72,9 @@ function RateOptions({
   const ownMethod = OWN_RATE_METHODS.find((method) => method === draft.method);
 
   function changeDraft(changes: Partial<RateDraft>): void {
-    setDraft({ ...draft, ...changes });
+    const changedDraft = { ...draft, ...changes };
+    setDraft(changedDraft);
+    onDraftChange(changedDraft);
     setIsSubmitted(false);
   }
 
@@ -74,7 +83,7 @@ function RateOptions({
     onClose();
   }
 
-  function submit(): void {
+  function submitRate(): void {
     if (draft.method === 'reference') applyRate(reference.rate);
     else if (manualRate && (!isSuspicious || isSubmitted))
       applyRate(createManualRate(manualRate, draft.method, expense.spentOn));
@@ -190,7 +199,7 @@ function RateOptions({
           {t('rate.frozenHint')} {t('rate.credit')}
         </Text>
       </Row>
-      <Button label={t(isSubmitted && isSuspicious ? 'rate.useAnyway' : 'rate.use')} onPress={submit} />
+      <Button label={t(isSubmitted && isSuspicious ? 'rate.useAnyway' : 'rate.use')} onPress={submitRate} />
     </>
   );
 }

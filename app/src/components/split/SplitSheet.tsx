@@ -48,7 +48,9 @@ function SplitEditor({ roster, expense, onApply, onClose }: SplitSheetProps): Re
   function changeDraft(changes: Partial<SplitDraft>): void {
     const changedDraft = { ...draft, ...changes };
     setDraft(changedDraft);
-    onApply(parseSplitDraft(changedDraft, currency, format.decimalMark).split);
+    // A mode that is only being looked at has no parts yet, and must not replace the form's split.
+    const changedSplit = parseSplitDraft(changedDraft, currency, format.decimalMark).split;
+    if (changedSplit.parts.length > 0) onApply(changedSplit);
   }
 
   function renderParticipant({ id, name }: Participant): ReactElement {

@@ -66,7 +66,7 @@ export function TripTabBar({
               key={route.key}
               role="tab"
               aria-selected={isActive}
-              onPress={() => navigation.navigate(name)}
+              onPress={() => navigation.navigate(name, route.params)}
               style={styles.tab}
             >
               <Icon name={TAB_ICONS[name]} size={22} color={color} isFilled={isActive} />

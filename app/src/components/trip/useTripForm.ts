@@ -13,7 +13,8 @@ export type TripForm = UseFormReturn<TripDraft, unknown, TripFields>;
 interface TripFormOptions<Saved> {
   initialTrip: TripFields;
   suggestedCategories?: readonly CategoryKey[];
-  saveTrip(fields: TripFields): Promise<Saved>;
+  /** Without changes an existing trip is left alone, or the save would undo someone else's newer edit. */
+  saveTrip(fields: TripFields, hasChanges: boolean): Promise<Saved>;
   onSaved(saved: Saved): void;
 }
 
@@ -21,7 +22,7 @@ interface TripFormController {
   form: TripForm;
   discardSheet: ReactElement | null;
   errorMessage: string | null;
-  submit(): void;
+  submitForm(): void;
 }
 
 export function useTripForm<Saved>({
@@ -35,9 +36,11 @@ export function useTripForm<Saved>({
   const form = useForm({ resolver: zodResolver(createTripDraftSchema(format.decimalMark)), defaultValues });
   const { isDirty, errors } = form.formState;
   const { discardSheet, saveAndLeave } = useDiscardGuard(isDirty);
-  const save = useAction(form.handleSubmit((fields) => saveAndLeave(() => saveTrip(fields), onSaved)));
+  const save = useAction(
+    form.handleSubmit((fields) => saveAndLeave(() => saveTrip(fields, isDirty), onSaved)),
+  );
 
   // The invalid field may be scrolled out of view, so the footer points to it.
   const errorMessage = Object.keys(errors).length > 0 ? t('error.checkFields') : save.errorMessage;
-  return { form, discardSheet, errorMessage, submit: () => void save.run() };
+  return { form, discardSheet, errorMessage, submitForm: () => void save.run() };
 }

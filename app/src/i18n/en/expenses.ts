@@ -60,8 +60,11 @@ export const expenses = {
     saveInParts: 'Save in {{count}} equal parts',
     aboveLimit: `One expense must be below ${LIMITS.expenseAmount.toLocaleString('en')}. You can save this as {{count}} of {{amount}}.`,
     farFromTrip: 'This date is more than 30 days outside the trip. Check it before saving.',
-    changedElsewhere:
-      'This expense was just changed on another phone. If you save, its author is asked which version to keep.',
+    remoteChange: {
+      edited:
+        'This expense was just changed on another phone. Saving replaces that change, and its author is told. Close the form to see it.',
+      deleted: 'This expense was just deleted on another phone. Saving a change brings it back.',
+    },
   },
   keypad: {
     divide: 'Divide',
