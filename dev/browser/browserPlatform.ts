@@ -11,7 +11,7 @@ import { LeafletMapSurface } from './LeafletMapSurface';
 import { subscribeToLinks } from './links';
 import { browserLocation } from './location';
 import { dialogShareSheet } from './shareSheet';
-import { tuneForBrowser } from './sqlite';
+import { addExclusiveLocking } from './sqlite';
 import { recognizeText } from './textRecognition';
 
 async function readAssetAsBase64(assetModule: number): Promise<string> {
@@ -29,7 +29,7 @@ export function createBrowserPlatform(apiUrl: string): Platform {
     ...common,
     http: addHttpFaults(common.http),
     network: addAirplaneMode(common.network),
-    sqlite: addDiskFaults(tuneForBrowser(common.sqlite)),
+    sqlite: addDiskFaults(addExclusiveLocking(common.sqlite)),
     secureStorage: common.settingsStorage,
     files: indexedDbFiles,
     location: browserLocation,

@@ -30,6 +30,7 @@ import { useReferenceRate } from '../rate/useReferenceRate';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { useAction } from '../ui/useAction';
 import { useDiscardGuard } from '../ui/useDiscardGuard';
+import { waitForPaint } from '../ui/waitForPaint';
 
 interface ExpenseFormProviderProps {
   ledger: Ledger;
@@ -90,7 +91,7 @@ export function ExpenseFormProvider({ ledger, params, children }: ExpenseFormPro
           ),
         (saved) => {
           navigation.goBack();
-          showSavedToast(i18n, ledger, saved);
+          void waitForPaint().then(() => showSavedToast(i18n, ledger, saved));
           if (draft.rate.source === 'pending') account.retryPendingRates();
         },
       ),

@@ -17,13 +17,9 @@ import { MenuRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
 import { Sheet } from '../ui/Sheet';
 import { useAction } from '../ui/useAction';
+import { waitForPaint } from '../ui/waitForPaint';
 
 type ExportFormat = 'pdf' | 'csv' | 'png';
-
-/** Lets the progress indicator draw before synchronous work takes the JavaScript thread. */
-function waitForPaint(): Promise<void> {
-  return new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
-}
 
 export function ExportSheet({ ledger, onClose }: { ledger: Ledger; onClose(): void }): ReactElement {
   const i18n = useI18n();
