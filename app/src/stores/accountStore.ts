@@ -84,8 +84,14 @@ export async function openAccountWithStore(
     onUnauthorized,
     onDataChange: (change) =>
       updateState((database, state) => readChangedState(database, state, userId, change)),
-    onSyncEnd: (syncError) =>
-      store.setState(syncError ? { syncError } : { syncError, lastSyncedAt: platform.getTime() }),
+    onSyncEnd(syncError) {
+      store.setState(syncError ? { syncError } : { syncError, lastSyncedAt: platform.getTime() });
+      if (store.getState().lastSyncedAt !== null) return;
+      // The first cycle can fail after one of its pulls has been stored.
+      updateState(async (database) => ({ lastSyncedAt: (await readSyncState(database)).lastSyncedAt })).catch(
+        () => undefined,
+      );
+    },
     onUnsupportedRates: (keys) =>
       store.setState((state) => ({ unsupportedRateKeys: reuseIfEqual(state.unsupportedRateKeys, keys) })),
   });
